@@ -1,0 +1,46 @@
+import { pointsFor, toScore } from './score.js';
+
+export const PICKS_PER_DAY = 5;
+
+const lowestPoints = (best) => (best.length < PICKS_PER_DAY ? 0 : best.at(-1).points);
+
+function keepIfAmongBest(best, id, points, place) {
+  let rank = best.length;
+  while (rank > 0 && (points - best[rank - 1].points || best[rank - 1].place - place) > 0) rank--;
+  if (rank === PICKS_PER_DAY) return;
+  best.splice(rank, 0, { id, points, place });
+  if (best.length > PICKS_PER_DAY) best.pop();
+}
+
+function scanGroup(best, { masks, entries }, mask, sameWorkAttitude, excluded, placeInTie) {
+  let needed = lowestPoints(best);
+  for (let index = 0; index < masks.length; index++) {
+    const points = pointsFor(mask, masks[index], sameWorkAttitude);
+    if (points < needed) continue;
+    const candidate = entries[index];
+    if (excluded(candidate)) continue;
+    keepIfAmongBest(best, candidate.id, points, placeInTie(candidate));
+    needed = lowestPoints(best);
+  }
+}
+
+/**
+ * The five highest scores for a member of the pool, best first, as `{ id, score }`.
+ * Among equal scores, the lowest `placeInTie(candidate)` leads.
+ */
+export function topFive(pool, member, excludedIds, placeInTie) {
+  const { mask } = member;
+  const excluded = (candidate) => candidate === member || excludedIds.has(candidate.id);
+  const groups = pool.groupsFor(member);
+  const likeMinded = groups.find((group) => group.workAttitude === member.group.workAttitude);
+  const best = [];
+
+  if (likeMinded) scanGroup(best, likeMinded, mask, true, excluded, placeInTie);
+  // In a large pool these five already beat identical hobbies with another attitude to work.
+  if (lowestPoints(best) <= pointsFor(mask, mask, false)) {
+    for (const group of groups) {
+      if (group !== likeMinded) scanGroup(best, group, mask, false, excluded, placeInTie);
+    }
+  }
+  return best.map(({ id, points }) => ({ id, score: toScore(points) }));
+}
