@@ -1,0 +1,89 @@
+import { createRequire } from 'node:module';
+import { LinkifyIt } from 'linkify-it';
+
+const tlds = createRequire(import.meta.url)('tlds');
+
+const linkify = new LinkifyIt({
+  fuzzyLink: true,
+  urlAuth: true,
+  tlds: tlds.filter((ending) => /^[a-z]+$/.test(ending)),
+}).add('//', null);
+
+const wordSet = (words) => new Set(words.trim().split(/\s+/));
+
+// Hundreds of domain endings are also words, so "long day.so tired" looks like a link.
+const SMALL_WORDS = wordSet(`
+  am as at be by do id im in is it my no so to us ah aw er ha hm mm oh um pm ps st
+  you how now here next one new hot got wow lol omg wtf cool nice`);
+const EVERYDAY_WORDS = wordSet(`
+  baby band bar baseball basketball beer best bike book boo box buy cafe call camera camp car care
+  cat cheap christmas city coffee cooking dad dance date dating day deal dog eat family fast film
+  final fish fishing flowers food football free fun game games garden gift golf green guide hair help
+  hockey holiday home hotel house jobs kids kitchen life like live living love man meet menu mom
+  money movie museum music news open party pet phone photo photos pics pizza place play plus pub
+  read rest restaurant review room rugby run safe sale save school show ski smile soccer sport spot
+  study sucks surf talk taxi team tennis theatre tickets today tokyo top town training travel
+  watch weather wedding win wine work works yoga kyoto osaka yokohama`);
+const SURE_ENDINGS = 'com|net|org|jp|co\\.jp|ne\\.jp|co\\.uk|io';
+const SURE_ENDING = new RegExp(`^(?:${SURE_ENDINGS}|app|dev|xyz)$`, 'i');
+
+const JAPANESE = '[\\p{scx=Han}\\p{scx=Hiragana}\\p{scx=Katakana}]';
+const SCRIPT_BOUNDARY = new RegExp(
+  `(?<=${JAPANESE})(?=[a-zA-Z\\d])|(?<=[a-zA-Z\\d])(?=${JAPANESE})`,
+  'gu',
+);
+const DECORATION = /[\p{Extended_Pictographic}\p{Emoji_Modifier}*~“”‘"]|\.{2,}/gu;
+
+const DISGUISED_AT =
+  / ?(?:[([{<【] ?(?:at|@) ?[)\]}>】]|アットマーク|(?<=\w ?)(?:アット|あっと)(?= ?\w)) ?/gi;
+const DISGUISED_DOT =
+  / ?(?:[([{<【] ?(?:dot|\.) ?[)\]}>】]|(?<=\w ?)(?:ドット|どっと)(?= ?\w)) ?/gi;
+const SPELT_ADDRESS = new RegExp(
+  `(?<=\\w) at ([\\w-]{1,63})(?=(?: dot \\w{1,63}){0,2} dot (?:${SURE_ENDINGS}|uk)\\b)(?<! the| a)`,
+  'gi',
+);
+const SPELT_DOT = new RegExp(
+  `(?<=\\w)(?<!\\b(?:the|a|polka))(?: dot | \\. ?|。)(?=(?:${SURE_ENDINGS}|uk|(?:co|ne) dot)\\b)|(?<=\\w)\\. (?=com\\b)`,
+  'gi',
+);
+const SPACED_AT = /(?<=\w) ?@ ?(?=[a-z][\w-]{0,62}\.(?:com|net|org|jp|co|ne)\b)/gi;
+/** These providers are so well known that an address needs no ending. */
+const BARE_MAILBOX =
+  /[\w.+-]{1,64}(?:(?: ?@ ?| at )(?:gmail|hotmail|icloud|protonmail|ezweb)|@(?:yahoo|outlook|docomo|softbank))\b(?:\.[a-z]{2,3}\b){0,2}/i;
+
+const undisguise = (text) =>
+  text
+    .replace(DISGUISED_AT, '@')
+    .replace(DISGUISED_DOT, '.')
+    .replace(SPELT_ADDRESS, '@$1')
+    .replace(SPELT_DOT, '.')
+    .replace(SPACED_AT, '@')
+    .replace(SCRIPT_BOUNDARY, ' ')
+    .replace(DECORATION, ' ');
+
+/** Whether a bare "word.word" is two sentences with no space between them. */
+function isMissingSpace(candidate, following) {
+  if (/^www\.|\//i.test(candidate)) return false;
+  const [host] = candidate.split(/[?#:]/);
+  const ending = host.slice(host.lastIndexOf('.') + 1);
+  if (SURE_ENDING.test(ending)) return false;
+  const word = ending.toLowerCase();
+  const isFigure = /^[\d.]+\.[a-z]+$/i.test(host);
+  if (isFigure || /^[A-Z][a-z]+$/.test(ending) || SMALL_WORDS.has(word)) return true;
+  if (word === 'me') return /^(?: (?:too|neither|and|as)\b|[?!])/i.test(following);
+  return EVERYDAY_WORDS.has(word) && /^(?: [\p{L}\d]|[,?!'’])/u.test(following);
+}
+
+/** The first e-mail address or link in normalised text. */
+export function findAddress(text) {
+  const plain = undisguise(text);
+  const mailbox = plain.match(BARE_MAILBOX);
+  if (mailbox) return { kind: 'email', text: mailbox[0] };
+  if (!/[.:]\S/.test(plain)) return null;
+
+  for (const { schema, raw, lastIndex } of linkify.match(plain) ?? []) {
+    if (schema === 'mailto:') return { kind: 'email', text: raw };
+    if (schema || !isMissingSpace(raw, plain.slice(lastIndex))) return { kind: 'link', text: raw };
+  }
+  return null;
+}
