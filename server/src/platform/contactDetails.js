@@ -3,7 +3,7 @@ import { findPhoneNumber } from './contactDetails/phoneNumbers.js';
 
 // Enclosing marks are what turn digits into keycap emoji.
 const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\p{Cf}\p{Me}]/gu;
-const DASHES = /[\p{Pd}−─━]|(?<=[a-z\d] ?)ー/giu;
+const DASHES = /(?!〜)[\p{Pd}−─━]|(?<=[a-z\d] ?)ー/giu;
 
 /**
  * The first phone number, e-mail address or link in a member's text, as

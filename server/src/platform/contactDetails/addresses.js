@@ -32,7 +32,8 @@ const SCRIPT_BOUNDARY = new RegExp(
   `(?<=${JAPANESE})(?=[a-zA-Z\\d])|(?<=[a-zA-Z\\d])(?=${JAPANESE})`,
   'gu',
 );
-const DECORATION = /[\p{Extended_Pictographic}\p{Emoji_Modifier}*~“”‘"]|\.{2,}/gu;
+const DECORATION = /[\p{Extended_Pictographic}\p{Emoji_Modifier}*~“”‘"]|\.{2,}|:(?!\/\/)|\b_+/gu;
+const RUN_ON = /(?<=\.(?:com|net|org|jp))(?=\.[A-Z]|\.\w{3}|[-_])|(?=https?:\/\/)/g;
 
 const DISGUISED_AT =
   / ?(?:[([{<【] ?(?:at|@) ?[)\]}>】]|アットマーク|(?<=\w ?)(?:アット|あっと)(?= ?\w)) ?/gi;
@@ -43,7 +44,7 @@ const SPELT_ADDRESS = new RegExp(
   'gi',
 );
 const SPELT_DOT = new RegExp(
-  `(?<=\\w)(?<!\\b(?:the|a|polka))(?: dot | \\. ?|。)(?=(?:${SURE_ENDINGS}|uk|(?:co|ne) dot)\\b)|(?<=\\w)\\. (?=com\\b)`,
+  `(?<=\\w)(?<!\\b(?:the|a|polka))(?: dot | \\. ?(?!net )|。)(?=(?:${SURE_ENDINGS}|uk|(?:co|ne) dot)\\b)|(?<=\\w)\\. (?=com\\b)`,
   'gi',
 );
 const SPACED_AT = /(?<=\w) ?@ ?(?=[a-z][\w-]{0,62}\.(?:com|net|org|jp|co|ne)\b)/gi;
@@ -51,6 +52,7 @@ const SPACED_AT = /(?<=\w) ?@ ?(?=[a-z][\w-]{0,62}\.(?:com|net|org|jp|co|ne)\b)/
 const BARE_MAILBOX =
   /[\w.+-]{1,64}(?:(?: ?@ ?| at )(?:gmail|hotmail|icloud|protonmail|ezweb)|@(?:yahoo|outlook|docomo|softbank))\b(?:\.[a-z]{2,3}\b){0,2}/i;
 
+// linkify-it finds an address only when it is spelt normally and stands apart from its neighbours.
 const undisguise = (text) =>
   text
     .replace(DISGUISED_AT, '@')
@@ -59,17 +61,21 @@ const undisguise = (text) =>
     .replace(SPELT_DOT, '.')
     .replace(SPACED_AT, '@')
     .replace(SCRIPT_BOUNDARY, ' ')
-    .replace(DECORATION, ' ');
+    .replace(DECORATION, ' ')
+    .replace(RUN_ON, ' ');
 
 /** Whether a bare "word.word" is two sentences with no space between them. */
 function isMissingSpace(candidate, following) {
   if (/^www\.|\//i.test(candidate)) return false;
-  const [host] = candidate.split(/[?#:]/);
+  const [host] = candidate.split(/[?#]/);
   const ending = host.slice(host.lastIndexOf('.') + 1);
   if (SURE_ENDING.test(ending)) return false;
+  const isTimeOrListItem = /(?:^|@)[\d.]+(?:[ap]m)?\.\w+$/i.test(host);
+  if (isTimeOrListItem || /^[A-Z][a-z]*$/.test(ending)) return true;
+  if (host.includes('@')) return false;
+
   const word = ending.toLowerCase();
-  const isFigure = /^[\d.]+\.[a-z]+$/i.test(host);
-  if (isFigure || /^[A-Z][a-z]+$/.test(ending) || SMALL_WORDS.has(word)) return true;
+  if (SMALL_WORDS.has(word)) return true;
   if (word === 'me') return /^(?: (?:too|neither|and|as)\b|[?!])/i.test(following);
   return EVERYDAY_WORDS.has(word) && /^(?: [\p{L}\d]|[,?!'’])/u.test(following);
 }
@@ -82,8 +88,8 @@ export function findAddress(text) {
   if (!/[.:]\S/.test(plain)) return null;
 
   for (const { schema, raw, lastIndex } of linkify.match(plain) ?? []) {
-    if (schema === 'mailto:') return { kind: 'email', text: raw };
-    if (schema || !isMissingSpace(raw, plain.slice(lastIndex))) return { kind: 'link', text: raw };
+    if (isMissingSpace(raw, plain.slice(lastIndex))) continue;
+    return { kind: schema === 'mailto:' ? 'email' : 'link', text: raw };
   }
   return null;
 }
