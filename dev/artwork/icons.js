@@ -1,3 +1,5 @@
+import { at, box, disc, ring, scale, shape, svg } from './shapes.js';
+
 const PETAL = 'M50 47 C38 39 33 27 36 17 C38 9 45 5 50 5 C55 5 62 9 64 17 C67 27 62 39 50 47Z';
 
 const BRAND_GRADIENT = `
@@ -6,25 +8,19 @@ const BRAND_GRADIENT = `
     <stop offset="1" stop-color="#5D5FEF"/>
   </linearGradient>`;
 
-const tile = (cornerRadius) =>
-  `${BRAND_GRADIENT}<rect width="100" height="100" rx="${cornerRadius}" fill="url(#brand)"/>`;
+const tile = (corner) => [BRAND_GRADIENT, box(100, 100, corner, 'url(#brand)')];
 
-const petal = (angle) => `<path d="${PETAL}" fill="#FFFFFF" transform="rotate(${angle} 50 50)"/>`;
+const petal = at(-50, -50, shape(PETAL, '#FFFFFF'));
 
-const violet = (scale) => `
-  <g transform="translate(50 51) scale(${scale}) translate(-50 -50)">
-    ${[0, 72, 144, 216, 288].map(petal).join('')}
-    <circle cx="50" cy="50" r="5" fill="#FBBF24"/>
-  </g>`;
+const violet = (size) => at(0, 1, scale(size, ring(5, 0, petal), disc(5, '#FBBF24')));
 
-const square = (size, content) =>
-  `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 100 100">${content}</svg>`;
+const icon = (pixels, ...drawing) => svg(pixels, pixels, '-50 -50 100 100', drawing);
 
-export const STORE_ICON = square(1024, tile(0) + violet(0.76));
+export const STORE_ICON = icon(1024, tile(0), violet(0.76));
 
 export const TRANSPARENT_ICONS = {
   // Android may mask away everything outside the middle 61%.
-  'adaptive-icon': square(1024, violet(0.52)),
-  'splash-icon': square(1024, tile(23) + violet(0.76)),
-  favicon: square(96, tile(23) + violet(0.88)),
+  'adaptive-icon': icon(1024, violet(0.52)),
+  'splash-icon': icon(1024, tile(23), violet(0.76)),
+  favicon: icon(96, tile(23), violet(0.88)),
 };
