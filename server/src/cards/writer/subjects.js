@@ -9,13 +9,10 @@ const GENERAL_SUBJECTS = Object.entries({
 }).map(([place, label]) => ({
   fact: null,
   place,
-  topic: place === 'table' ? 'food' : place,
+  topic: place === 'table' ? 'cuisine' : place,
   label,
   questions: BANK.general[place],
 }));
-
-// Beside a question on a cuisine, these two would make a card that is mostly about food.
-const topicOfHobby = (hobby) => (hobby === 'cooking' || hobby === 'baking' ? 'food' : hobby);
 
 /** A subject from a picked option, without the questions that would be untrue of the sender. */
 function picked(subject) {
@@ -29,7 +26,7 @@ function typedSubjects(recipient) {
     {
       fact: 'favourite',
       place: 'story',
-      topic: topicOfHobby(favouriteOf),
+      topic: favouriteOf,
       label: `A favourite · ${HOBBIES[favouriteOf]}`,
       quote: quoteTypedAnswer(recipient.favourite),
       questions: BANK.favourites[favouriteOf],
@@ -60,7 +57,7 @@ function hobbySubjects(sender, recipient, hasFavourite) {
     return picked({
       fact,
       place: 'opener',
-      topic: topicOfHobby(hobby),
+      topic: hobby,
       label: HOBBIES[hobby],
       isShared: sender[fact] === hobby,
       questions: BANK.hobbies[hobby].filter(
@@ -87,7 +84,7 @@ const cuisineSubjects = (sender, recipient) =>
     picked({
       fact,
       place: 'table',
-      topic: 'food',
+      topic: 'cuisine',
       label: CUISINES[recipient[fact]],
       isShared: [sender.cuisineFirst, sender.cuisineSecond].includes(recipient[fact]),
       questions: BANK.cuisines[recipient[fact]],

@@ -7,11 +7,15 @@ const PLACES = ['opener', 'story', 'table'];
 /** A first card each way, and the regeneration of each. */
 const OPENING_DRAWS = 4;
 
+/** Separate topics, but two of them together make a card that is mostly about food. */
+const FOOD_TOPICS = ['cooking', 'baking', 'cuisine'];
+
+/** The ways in which questions can sound alike. */
 const SHAPES = ['kind', 'firstWord', 'questionWord'];
 
-/** Applies each wish in turn, passing over any that nothing left would meet. */
-const prefer = (options, ...wishes) =>
-  wishes.reduce((left, wish) => (left.some(wish) ? left.filter(wish) : left), options);
+/** Narrows the options by each preference in turn, passing over any that nothing left would meet. */
+const prefer = (options, ...preferences) =>
+  preferences.reduce((left, suits) => (left.some(suits) ? left.filter(suits) : left), options);
 
 function lowest(options, measure) {
   const least = Math.min(...options.map(measure));
@@ -28,16 +32,20 @@ const keepsVariety = (card, question) =>
 const wear = ({ questions, unasked, quote }) =>
   (questions.length - unasked.length) * (quote ? 2 : 1);
 
-function bestSubjects(subjects, { place, card, isOpening }) {
+function bestSubjects(subjects, { place, card }) {
   const hasQuote = card.some(({ subject }) => subject.quote);
+  const hasFood = card.some(({ subject }) => FOOD_TOPICS.includes(subject.topic));
   const suitable = prefer(
     subjects,
     (subject) => subject.fact,
     (subject) => subject.place === place,
+    // If the place has nothing left of its own, hobbies have the most to spare.
     (subject) => subject.place === 'opener',
-    (subject) => isOpening && place === 'opener' && subject.isShared,
+    // Hobbies in common open the cards, until each has had a good run and the others get a turn.
+    (subject) => place === 'opener' && subject.isShared && wear(subject) < OPENING_DRAWS,
     (subject) => subject.unasked.some((question) => keepsVariety(card, question)),
     (subject) => !(hasQuote && subject.quote),
+    (subject) => !(hasFood && FOOD_TOPICS.includes(subject.topic)),
   );
   return prefer(
     lowest(suitable, wear),

@@ -1,13 +1,17 @@
 // An area is where a member would like to meet. They may not live there, or even know it well.
 export const AREA_QUESTIONS = {
   ebisu: {
-    shared: ['We both picked Ebisu for a date. What would make it a perfect evening there?'],
-    contrast: ['You picked Ebisu and I picked somewhere else. What’s your best case for it?'],
+    shared: [
+      'We both picked Ebisu. If dinner there goes well, what’s your idea of a good second stop?',
+    ],
+    contrast: [
+      'You picked Ebisu and I didn’t, but I can be bribed with food. What would you lure me there with?',
+    ],
     recommendation: [
-      'Ebisu has more good restaurants than we have evenings. How do you go about choosing one?',
+      'If we wandered round Ebisu hungry, what would make you stop and say “this one”?',
     ],
     choice: [
-      'In Ebisu, the lights of Garden Place or the din of the Yokocho: which is more your evening, and why?',
+      'Ebisu does both candlelight and noisy little counters. Which sort of evening brings out your best?',
     ],
     daydream: [
       'You picked Ebisu, which is named after a beer. Which food or drink would you name a town after?',
@@ -15,13 +19,20 @@ export const AREA_QUESTIONS = {
     memory: [
       'You picked Ebisu, which shares its name with a god of luck. What’s been your luckiest restaurant find?',
     ],
+    opinion: [
+      'Ebisu has a restaurant in a full-size French château. What occasion would we invent to justify it?',
+    ],
   },
   shibuya: {
     shared: ['We both picked Shibuya. In the crowd around Hachiko, how would I spot you?'],
-    contrast: ['You picked Shibuya and I picked somewhere else. What makes it worth the crowds?'],
-    recommendation: ['If we met in Shibuya, where would you go to hear each other talk?'],
+    contrast: [
+      'Shibuya is your pick rather than mine, so I’d follow you. Where to, once we’re over the crossing?',
+    ],
+    recommendation: [
+      'If we met in Shibuya and wanted to escape the crowds, where would you steer us?',
+    ],
     choice: [
-      'Shibuya from a rooftop or from a tiny back-street counter: which is the better date, and why?',
+      'Shibuya from a rooftop or a tiny back-street counter: where are we sitting, and what’s in your glass?',
     ],
     daydream: [
       'If the big screens in Shibuya were yours while we waited to cross, what would you put on?',
@@ -29,56 +40,81 @@ export const AREA_QUESTIONS = {
     memory: [
       'You picked Shibuya, where plans tend to change. What’s the best unplanned evening you’ve had?',
     ],
+    opinion: [
+      'If dinner in Shibuya somehow ended in karaoke, which song would you be talked into?',
+    ],
   },
   shinjuku: {
     shared: ['We both picked Shinjuku. Supposing we find the same exit, where to first?'],
     contrast: [
-      'You picked Shinjuku and I picked somewhere else. What makes it worth braving the station?',
+      'You picked Shinjuku and I didn’t. What’s my reward if I make it out of the station?',
     ],
-    recommendation: ['With an hour to spare in Shinjuku before dinner, how should we spend it?'],
+    recommendation: [
+      'Shinjuku has huge bookshops, arcades and a free view from the 45th floor. Where to before dinner?',
+    ],
     choice: [
-      'Shinjuku has a huge, calm garden and tiny, smoky alleys. Which is more your date, and why?',
+      'Shinjuku has a huge, calm garden and tiny, smoky alleys. How would you split a date between them?',
     ],
     daydream: ['If we raided a Shinjuku food hall for a picnic, what would you put in the basket?'],
     memory: [
       'You picked Shinjuku, exits and all. What’s the most lost you’ve been on the way to dinner?',
     ],
+    opinion: [
+      'Golden Gai in Shinjuku has a tiny bar for every obsession. What would the theme of yours be?',
+    ],
   },
   ginza: {
     shared: ['We both picked Ginza. Which shop window would make us late for dinner?'],
-    contrast: ['You picked Ginza and I picked somewhere else. What would you show me there first?'],
+    contrast: [
+      'Ginza is your pick rather than mine, so you’re the guide. What would you show me first?',
+    ],
     recommendation: [
       'You picked Ginza. What’s your favourite way to feel fancy for next to nothing?',
     ],
     choice: [
-      'In Ginza, dressing up for dinner or hiding in an old coffee house: which appeals more, and why?',
+      'In Ginza, a dressed-up dinner or an old coffee house: where are we, and what are you ordering?',
     ],
     daydream: [
       'If you had five minutes and a free basket in a Ginza food hall, what would you grab?',
     ],
+    opinion: [
+      'Ginza has whole shops for pens, paper and perfect fruit. Which would you drag me into before dinner?',
+    ],
   },
   marunouchi: {
-    shared: ['We both picked Marunouchi. What would turn dinner there into a really good evening?'],
-    contrast: ['You picked Marunouchi and I picked somewhere else. What’s its charm for you?'],
+    shared: [
+      'We both picked Marunouchi. From a terrace on Naka-dori, what would you order while the world goes by?',
+    ],
+    contrast: [
+      'You picked Marunouchi and I didn’t. At what hour or season would I see it at its loveliest?',
+    ],
     recommendation: [
       'Marunouchi has all of Tokyo Station’s sweet shops next door. What should I turn up with?',
     ],
     choice: [
-      'After dinner in Marunouchi, the palace moat or the lit-up station: which way do we stroll, and why?',
+      'After dinner in Marunouchi, a stroll by the moat or a hunt for dessert: how do you like an evening to end?',
     ],
     daydream: [
       'If we met in Marunouchi and took a bullet train to dinner instead, where would we eat?',
     ],
+    memory: [
+      'You picked Marunouchi, right by Tokyo Station. What’s the best thing you’ve brought back from a trip to eat?',
+    ],
   },
   omotesando: {
     shared: ['We both picked Omotesando. What would you hope to stumble on in its back streets?'],
-    contrast: ['You picked Omotesando and I picked somewhere else. How would you sell it to me?'],
+    contrast: [
+      'Omotesando is your pick rather than mine. What would you take me to see, or to eat, first?',
+    ],
     opinion: ['You picked Omotesando, which loves a queue. What food would you wait an hour for?'],
     choice: [
-      'From a terrace in Omotesando, would you be watching the outfits, the buildings or the dogs, and why?',
+      'From a terrace in Omotesando, what would you keep pointing out: the outfits, the buildings or the dogs?',
     ],
     daydream: [
       'If we had ten minutes in Omotesando to find each other a tiny present, what would you hope for?',
+    ],
+    recommendation: [
+      'If we stopped in Omotesando for something sweet, what would you be hoping to see on the counter?',
     ],
   },
   nakameguro: {
@@ -86,79 +122,101 @@ export const AREA_QUESTIONS = {
       'We both picked Nakameguro. What should we be eating or sipping as we walk along the river?',
     ],
     contrast: [
-      'You picked Nakameguro and I picked somewhere else. What would make me fall for it?',
+      'You picked Nakameguro and I didn’t, but I’m curious. What would make me fall for it?',
     ],
     opinion: [
       'Everyone loves Nakameguro in blossom time. What’s your case for the other fifty weeks?',
     ],
     choice: [
-      'In Nakameguro, a table by the river or one tucked under the tracks: which would you take, and why?',
+      'In Nakameguro, coffee by the river or supper under the tracks: how does your ideal date go?',
     ],
     daydream: [
       'You picked Nakameguro. If one of its tiny riverside shops were yours, what would it sell?',
+    ],
+    memory: [
+      'You picked Nakameguro, cherry trees and all. What’s the best thing you’ve eaten under the blossom?',
     ],
   },
   roppongi: {
     shared: [
       'We both picked Roppongi. What should we do before dinner, to have something to argue about?',
     ],
-    contrast: [
-      'You picked Roppongi and I picked somewhere else. Which side of it should I get to know?',
-    ],
+    contrast: ['Roppongi is your pick rather than mine. Which side of it would you show me?'],
     memory: [
       'You picked Roppongi, which is good at views. What’s the best one you’ve ever had with a meal?',
     ],
     choice: [
-      'In Roppongi, art before dinner or a night view after it: which would you choose, and why?',
+      'In Roppongi, a gallery before dinner or a night view after it: what would get you talking more?',
     ],
-    daydream: ['If we met under the giant spider in Roppongi, where would you lead the escape to?'],
+    daydream: [
+      'If we met under Roppongi’s giant spider with the whole evening ahead, what would you want to do first?',
+    ],
+    opinion: [
+      'You picked Roppongi, which stays up late. What’s the best thing to eat at midnight?',
+    ],
   },
   kagurazaka: {
     shared: [
       'We both picked Kagurazaka. What would you hope to find at the end of one of its stone lanes?',
     ],
-    contrast: ['You picked Kagurazaka and I picked somewhere else. What makes it worth the hill?'],
+    contrast: [
+      'You picked Kagurazaka and I didn’t. Which treat would you promise to get me up the hill?',
+    ],
     memory: [
       'You picked Kagurazaka, land of hidden doors. What’s the best-hidden place you’ve ever eaten in?',
     ],
     choice: [
-      'Kagurazaka is part old Tokyo, part little Paris. Which half should we start with, and why?',
+      'Kagurazaka is part old Tokyo, part little Paris. Which treat would you want from each half?',
     ],
     daydream: ['If we snacked our way up the slope in Kagurazaka, what would you stop for first?'],
+    opinion: ['If we found a crêperie in Kagurazaka, what would be folded into yours?'],
   },
   ikebukuro: {
     shared: [
       'We both picked Ikebukuro. What’s the most fun we could have there in the hour before dinner?',
     ],
-    contrast: ['You picked Ikebukuro and I picked somewhere else. What have I been overlooking?'],
+    contrast: ['You picked Ikebukuro and I didn’t. What fun have I been missing?'],
     opinion: ['You picked Ikebukuro, a serious ramen town. What goes into your perfect bowl?'],
     choice: [
-      'In Ikebukuro, rooftop penguins or the planetarium: which should come before dinner, and why?',
+      'Before dinner in Ikebukuro, rooftop penguins or the planetarium: what would you be more excited about?',
     ],
     daydream: [
       'If an Ikebukuro arcade game decided who picks dessert, what would you challenge me to?',
+    ],
+    recommendation: [
+      'Ikebukuro has a shop or café for every kind of fan. Which would you have to stop at?',
     ],
   },
   ueno: {
     shared: [
       'We both picked Ueno. With a whole afternoon there before dinner, where would you start?',
     ],
-    contrast: ['You picked Ueno and I picked somewhere else. What’s the first stop on your tour?'],
+    contrast: [
+      'Ueno is your pick rather than mine, so you’re the guide. What’s the first stop on the tour?',
+    ],
     opinion: ['You picked Ueno. Which animal at the zoo would be worth being late to dinner for?'],
     choice: [
-      'In Ueno, a swan boat on the pond or snacks in Ameyoko: which is more your date, and why?',
+      'In Ueno, a swan boat on the pond or snacks in Ameyoko: how would you rather break the ice?',
     ],
     daydream: ['If we had a picnic in Ueno Park, what could I count on you to bring?'],
+    recommendation: [
+      'With ¥1,000 each to spend on snacks in Ueno’s market, what would you come back with?',
+    ],
   },
   kichijoji: {
     shared: ['We both picked Kichijoji. How would you spend a slow afternoon there?'],
-    contrast: ['You picked Kichijoji and I picked somewhere else. What do you love about it?'],
+    contrast: [
+      'You picked Kichijoji and I didn’t, but I’d make the trip. What do you love about it?',
+    ],
     recommendation: ['What should we pick up in Kichijoji to eat on a bench in Inokashira Park?'],
     choice: [
-      'In Kichijoji, a boat on the pond or a squeeze into Harmonica Yokocho: which first, and why?',
+      'If we took a boat out on the pond in Kichijoji, what would you be in charge of: oars, snacks or commentary?',
     ],
     daydream: [
       'If we went poking round Kichijoji’s little shops, which kind would I have to drag you out of?',
+    ],
+    opinion: [
+      'People in Kichijoji queue down the street for a menchi-katsu. Which snack would you do that for?',
     ],
   },
 };

@@ -4,15 +4,13 @@ export const CUISINE_QUESTIONS = {
       'We both picked Italian. What should we order to share, and what are you keeping to yourself?',
       'We both like Italian food. Which pasta would you stay loyal to for life?',
     ],
-    contrast: ['Italian made your top two but not mine. Which dish would make me think again?'],
+    contrast: ['You picked Italian and I didn’t, so I’d let you order. What are we having?'],
     recommendation: ['Which dish tells you straight away that an Italian place is a good one?'],
     memory: [
       'Where did you have the plate of pasta that all others have to live up to?',
       'What’s the best pizza you’ve ever eaten, and what made it so good?',
     ],
-    choice: [
-      'An Italian dinner can end in tiramisu, gelato or more pasta. Which gets your vote, and why?',
-    ],
+    choice: ['Tiramisu, gelato or just more pasta: how should a great Italian dinner end?'],
     daydream: [
       'If dinner could be anywhere in Italy tonight, where would we be and what’s on the table?',
       'If a pizza were named after you, what would be on it?',
@@ -24,15 +22,15 @@ export const CUISINE_QUESTIONS = {
       'We both picked sushi. Which piece do you start with, and which do you save for last?',
       'We both like sushi. What should we order two of, to avoid an argument?',
     ],
-    contrast: ['Sushi made your top two but not mine. Which piece would move it up my list?'],
+    contrast: [
+      'Sushi is your pick rather than mine, so I’m in your hands. Which piece do I have to try?',
+    ],
     recommendation: ['What’s the most underrated thing on a sushi menu?'],
     memory: [
       'Where did you have sushi so good that the conversation stopped?',
       'Which sushi did you have to grow into, and what changed your mind?',
     ],
-    choice: [
-      'Sushi at a hushed counter or off the conveyor belt: which makes the better date, and why?',
-    ],
+    choice: ['Sushi at a hushed counter or off the conveyor belt: where have you had more fun?'],
     daydream: [
       'If the sushi chef said “last three pieces, anything you like”, what would you ask for?',
       'If we could take a train anywhere for a sushi lunch, where would we get off?',
@@ -44,15 +42,15 @@ export const CUISINE_QUESTIONS = {
       'We both picked izakaya. What are the first three things we’re ordering?',
       'We both like an izakaya. Which dish should I not expect you to share?',
     ],
-    contrast: ['Izakaya made your top two but not mine. What would you order to bring me round?'],
+    contrast: [
+      'You picked izakaya and I didn’t, so the menu’s yours. What’s about to cover our table?',
+    ],
     recommendation: ['Which izakaya dish does everyone overlook until you order it?'],
     memory: [
       'What’s the best thing you’ve ordered at an izakaya without quite knowing what it was?',
       'What made your best ever izakaya evening so good?',
     ],
-    choice: [
-      'A tiny izakaya with six stools or a big, noisy one: where would you rather talk, and why?',
-    ],
+    choice: ['Six stools and a counter, or a big happy din: what’s your perfect izakaya like?'],
     daydream: [
       'If you ran a little izakaya, what would the house special be?',
       'If it’s last orders at the izakaya and nobody wants to leave, what do you ask for?',
@@ -65,7 +63,7 @@ export const CUISINE_QUESTIONS = {
       'We both like French food. Which dessert should arrive with two spoons?',
     ],
     contrast: [
-      'French made your top two but not mine. Which dish would show me what the fuss is about?',
+      'French is your pick rather than mine. Which dish would you push across the table for me to try?',
     ],
     recommendation: ['What’s the finest thing the French ever did with butter?'],
     memory: ['Which French meal can you still remember bite by bite?'],
@@ -80,10 +78,14 @@ export const CUISINE_QUESTIONS = {
       'We both picked yakiniku. What’s going on the grill first?',
       'We both like yakiniku. Who should be trusted with the tongs, and on what evidence?',
     ],
-    contrast: ['Yakiniku made your top two but not mine. Which cut would win the argument?'],
+    contrast: [
+      'You picked yakiniku and I didn’t, so you get the tongs. What are you grilling me first?',
+    ],
     recommendation: ['What’s the best thing to order at yakiniku that isn’t meat?'],
     memory: ['What’s the flimsiest excuse you’ve found to celebrate with yakiniku?'],
-    choice: ['Salt and lemon or plenty of sauce: which is your side at yakiniku, and why?'],
+    choice: [
+      'Salt and lemon, sauce and rice, or a lettuce wrap: how do you build the perfect bite of yakiniku?',
+    ],
     daydream: ['If there were room for just one more plate at yakiniku, what would you call for?'],
     opinion: ['What’s the one rule I should know before sharing a yakiniku grill with you?'],
   },
@@ -92,10 +94,14 @@ export const CUISINE_QUESTIONS = {
       'We both picked Chinese. Which dish would you keep turning the table back to?',
       'We both like Chinese food. What’s a fair way to settle who gets the last dumpling?',
     ],
-    contrast: ['Chinese made your top two but not mine. What have I been failing to order?'],
+    contrast: [
+      'Chinese is your pick rather than mine. What should I have been ordering all this time?',
+    ],
     recommendation: ['Which Chinese dish do you wish more people would try?'],
     memory: ['Where did you meet the best dumpling of your life?'],
-    choice: ['A long dim sum lunch or a fiery Sichuan dinner: which would you book, and why?'],
+    choice: [
+      'A long dim sum lunch or a fiery Sichuan dinner: which are we booking, and what arrives first?',
+    ],
     daydream: ['If you were ordering a Chinese feast for two, what would have to be on the table?'],
     opinion: ['Which Chinese dish can put a whole bad day right?'],
   },
@@ -104,10 +110,14 @@ export const CUISINE_QUESTIONS = {
       'We both picked Korean. What should be bubbling or sizzling in the middle of our table?',
       'We both like Korean food. Which little side dish will you be asking for more of?',
     ],
-    contrast: ['Korean made your top two but not mine. Which dish should I fall for first?'],
+    contrast: [
+      'You picked Korean and I didn’t, but I’m easily led. Which dish should I fall for first?',
+    ],
     recommendation: ['What’s the best Korean dish for a cold, wet evening?'],
     memory: ['Which dish first got you hooked on Korean food?'],
-    choice: ['Korean barbecue, fried chicken or a bubbling stew: which is best for two, and why?'],
+    choice: [
+      'Korean barbecue, fried chicken or a bubbling stew: which are we sharing, and what’s on the side?',
+    ],
     daydream: ['If you landed in Seoul hungry, what would you eat first?'],
     opinion: ['Which Korean dish is worth ruining a white shirt for?'],
   },
@@ -116,10 +126,14 @@ export const CUISINE_QUESTIONS = {
       'We both picked Thai. Which dish do you order every time, despite meaning to branch out?',
       'We both like Thai food. When they ask how spicy, what are we telling them?',
     ],
-    contrast: ['Thai made your top two but not mine. Which dish would change my ranking?'],
+    contrast: [
+      'You picked Thai and I didn’t, so you’re the guide. What are we ordering, and how brave must I be?',
+    ],
     recommendation: ['What would you order for someone who has never got past pad thai?'],
     memory: ['When did a Thai dish turn out far hotter than you’d bargained for?'],
-    choice: ['Thai curry in green, red or massaman: which has your heart, and why?'],
+    choice: [
+      'Thai curry in green, red or massaman: which has your heart, and what has to come with it?',
+    ],
     daydream: ['If we were let loose in a Thai night market, which stall would you head for?'],
     opinion: ['As a fan of Thai food, where do you stand in the great coriander debate?'],
   },
@@ -128,10 +142,14 @@ export const CUISINE_QUESTIONS = {
       'We both picked Indian. If we get two curries to share, which one is your nomination?',
       'We both like Indian food. What do you always order too much of, with no regrets?',
     ],
-    contrast: ['Indian made your top two but not mine. Which dish would get it promoted?'],
+    contrast: [
+      'Indian is your pick rather than mine. What would you order to make me wish I’d thought of it?',
+    ],
     recommendation: ['What’s the best thing on an Indian menu that isn’t a curry?'],
     memory: ['Where did you have the Indian meal that you still think about?'],
-    choice: ['A naan bigger than the table or a heap of biryani: which would you go for, and why?'],
+    choice: [
+      'A naan bigger than the table or a heap of biryani: what does your ideal Indian feast look like?',
+    ],
     daydream: ['If an Indian chef offered you the secret of one dish, which would you ask for?'],
     opinion: ['How hot do you like an Indian curry, and how did you find your limit?'],
   },
@@ -140,10 +158,12 @@ export const CUISINE_QUESTIONS = {
       'We both picked Spanish. Which three tapas are we starting with?',
       'We both like Spanish food. Which plate would we end up ordering a second time?',
     ],
-    contrast: ['Spanish made your top two but not mine. Which little plate would talk me round?'],
+    contrast: ['You picked Spanish and I didn’t, so lead on. Which little plates are we getting?'],
     recommendation: ['Which Spanish dish deserves to be as famous as paella?'],
     memory: ['What was the meal that made you fall for Spanish food?'],
-    choice: ['A table full of tapas or one enormous paella: which is better for two, and why?'],
+    choice: [
+      'A table full of tapas or one enormous paella: which are we having, and which bit is yours?',
+    ],
     daydream: ['If you could have a three-hour lunch anywhere in Spain, where would the table be?'],
     opinion: ['Which Spanish dish most deserves to be mopped up with bread?'],
   },

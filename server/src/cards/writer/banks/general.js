@@ -11,8 +11,8 @@ export const GENERAL_QUESTIONS = {
       'Who is the most memorable animal you’ve met?',
     ],
     choice: [
-      'A day a hundred years ago or a hundred years from now: which would you visit, and why?',
-      'Would you rather be able to fly slowly or breathe underwater, and why?',
+      'A day a hundred years ago or a hundred years from now: which would you visit, and to see what?',
+      'Flying slowly or breathing underwater: which would you take, and where would you go first?',
     ],
     daydream: [
       'If you could have one very minor superpower, what would it be?',
@@ -34,7 +34,7 @@ export const GENERAL_QUESTIONS = {
       'Which present showed that someone really knew you?',
     ],
     choice: [
-      'Would you rather relive one great day or peek at one still to come, and why?',
+      'One great day to relive or one future day to peek at: which day would you choose?',
       'Careful plans or happy accidents: which have served you better, and how?',
     ],
     daydream: [

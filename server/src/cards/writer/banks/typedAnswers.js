@@ -3,44 +3,44 @@
 
 export const WORK_HIGHLIGHT_QUESTIONS = {
   recommendation: [
-    'The high point of your working day: {answer}. What takes that from good to perfect?',
-    'Your favourite bit of a working day: {answer}. What saves the days that don’t have it?',
+    'The high point of your working day: {answer}. If I walked past at that moment, what would I see?',
+    'Your favourite bit of a working day: {answer}. What gets you through the duller stretches?',
   ],
   memory: [
     'The best part of your working day: {answer}. What was the best part of a school day?',
-    'Your favourite bit of a working day: {answer}. When was it last especially good?',
+    'Your favourite bit of a working day: {answer}. Which other little thing has made your day lately?',
   ],
   daydream: [
     'The high point of your working day: {answer}. If that moment had a theme song, what would it be?',
-    'Asked for the best part of a working day, you said {answer}. What would ten-year-old you make of that?',
-    'Your workday highlight: {answer}. If you could add a second, however unrealistic, what would it be?',
+    'Your workday highlight: {answer}. If you were a cartoon, how would you be drawn at that moment?',
+    'Your workday highlight: {answer}. If you could add one wildly unrealistic perk, what would it be?',
   ],
   opinion: [
     'Asked for the best part of a working day, you said {answer}. What’s the best part of a day off?',
-    'Your workday highlight: {answer}. What else in life gives you the same feeling?',
-    'For the best bit of a working day, you put {answer}. Which small joy comes a close second?',
-    'For the best bit of a working day, you put {answer}. What does that give away about you?',
+    'Your workday highlight: {answer}. Which part of the day would you gladly hand to a robot?',
+    'For the best bit of a working day, you put {answer}. What comes a close second?',
+    'For the best bit of a working day, you put {answer}. What’s the nearest thing to that feeling outside work?',
   ],
 };
 
 export const WISH_QUESTIONS = {
   memory: [
     'On your list to try: {answer}. Who or what first put the idea in your head?',
-    'Something you’d love to try: {answer}. What’s the closest you’ve come so far?',
-    'Asked what you’d love to try, you said {answer}. How did that daydream start?',
+    'Something you’d love to try: {answer}. What did you see or hear that made you think “one day”?',
+    'Asked what you’d love to try, you said {answer}. How long has that been brewing, and what set it off?',
   ],
   choice: [
-    'On your list to try: {answer}. Would you want an accomplice, a cheerleader or no witnesses, and why?',
+    'On your list to try: {answer}. Accomplice, cheerleader or photographer: what job would you give me?',
   ],
   daydream: [
     'Something you’d love to try: {answer}. The day it happens, what’s the celebration dinner?',
-    'Asked what you’d love to try, you said {answer}. If we plotted it over dinner, what would step one be?',
+    'On your list to try: {answer}. If we plotted it on a napkin over dinner, what would step one be?',
     'Your wish list says {answer}. If you could keep one photo from that day, what would be in it?',
-    'Your wish list says {answer}. What’s a pocket-sized version that would fit into a date?',
+    'Your wish list says {answer}. Who would you tell first, and what would they say?',
     'On your list to try: {answer}. If it were all arranged for tomorrow, how would you feel tonight?',
   ],
   opinion: [
     'Asked what you’d love to try, you said {answer}. When you picture it, what’s the best bit?',
-    'Your wish list says {answer}. What else is on there that I should ask about over dinner?',
+    'Your wish list says {answer}. How does it go in your head, and how do you suspect it will really go?',
   ],
 };

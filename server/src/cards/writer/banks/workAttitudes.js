@@ -8,17 +8,17 @@ export const WORK_QUESTIONS = {
     ],
     recommendation: [
       'You care about craft. What’s something you own that’s just beautifully made?',
-      'As someone who likes mastering things, which small skill would you tell everyone to learn?',
+      'You like getting good at things. What could you teach me in five minutes across a table?',
     ],
     memory: [
       'You like getting really good at things. What did you practise endlessly as a child?',
       'You like getting good at things. When did something finally click after ages of not clicking?',
-      'Who first made you want to be really good at something?',
-      'Getting good at something starts with being bad at it. What’s your favourite beginner’s blunder?',
+      'You like getting really good at things. What’s the first thing you ever felt properly good at?',
+      'You like getting really good at things. Which silly game or party trick have you taken far too seriously?',
     ],
     choice: [
-      'You care about craft. Would you rather impress one expert or delight a thousand strangers, and why?',
-      'Which part of getting good at something do you like more, the early leaps or the last polish, and why?',
+      'You care about craft. A week beside a master chef, carpenter or pianist: whose secrets do you want?',
+      'You like mastering things. Books, videos or stubborn trial and error: how did you crack the last one?',
     ],
     daydream: [
       'You like mastering things. If you could be anyone’s apprentice for a year, whose door would you knock on?',
@@ -37,21 +37,21 @@ export const WORK_QUESTIONS = {
     ],
     recommendation: [
       'You like being useful. What’s the handiest tip anyone ever passed on to you?',
-      'As someone who likes to help, what’s your surest way to rescue a friend’s bad day?',
+      'You like to help. What’s your surest way to rescue a friend’s bad day?',
     ],
     memory: [
       'You like being useful. What’s the oddest favour you’ve ever said yes to?',
       'Helping people matters to you. What’s the kindest thing a stranger has done for you?',
       'You like being of use to people. Who do you think you got that from?',
-      'You like to help. When did something tiny you did turn out to make someone’s day?',
+      'You like doing things for people. What’s the best present you’ve ever given?',
     ],
     choice: [
-      'You like being useful. In a friend’s crisis, do you bring a plan, an ear or snacks, and why?',
-      'Would you rather help someone in secret or get to see their face, and why?',
+      'You like being useful. In a friend’s crisis, what do you turn up with: a plan, an ear or snacks?',
+      'You like helping people. Flat-pack furniture, trip planning or pep talks: what should I call on you for?',
     ],
     daydream: [
       'You like being useful. If you could rid the world of one small annoyance, what would go?',
-      'If you could spend a year being useful anywhere at all, where would you turn up?',
+      'You like being useful. If we were stranded on an island, what would you turn out to be handy for?',
     ],
     opinion: [
       'You care about work that helps. Whose everyday job deserves a round of applause?',
@@ -62,11 +62,11 @@ export const WORK_QUESTIONS = {
     shared: [
       'We both think the people make the job. What makes you like someone within five minutes?',
       'We both said work is about the people. How did you meet a friend you never expected to make?',
-      'We both care who we work with. What role do you always end up playing in a group?',
+      'We both care who we work with. On a trip with friends, which job always ends up being yours?',
     ],
     recommendation: [
       'For you, work is about the people. What’s your best trick for making a newcomer feel at ease?',
-      'As someone who values a good team, which snack would you bring to save its morale?',
+      'You like a happy team. Which snack would you bring in to save a difficult day?',
     ],
     memory: [
       'For you, the people make the job. What’s a small disaster that turned into a running joke?',
@@ -75,8 +75,8 @@ export const WORK_QUESTIONS = {
       'Work is about the people for you. Which phrase or habit have you caught from one of them?',
     ],
     choice: [
-      'You like a good team. Would you rather plan its surprise party or be the one surprised, and why?',
-      'Your team has room for one more: the funny one, the calm one or the genius. Who gets in, and why?',
+      'You like a good team. Quiz night, karaoke or sports day: where would you be its secret weapon?',
+      'Every good team has a funny one, a calm one and one with a plan. Which are you, and what gives it away?',
     ],
     daydream: [
       'You like a good team. If yours were pulling off a film-style heist, what would your job be?',
@@ -84,7 +84,7 @@ export const WORK_QUESTIONS = {
     ],
     opinion: [
       'For you, the people make the job. Which dull task turns into fun with the right company?',
-      'You care about the people around you. Which quality in a person is badly underrated?',
+      'You care about the people around you. What’s a tiny thing someone can do that wins you over?',
     ],
   },
   challenge: {
@@ -95,17 +95,17 @@ export const WORK_QUESTIONS = {
     ],
     recommendation: [
       'You like taking on new things. What should everyone try at least once?',
-      'As someone who likes a challenge, what’s your trick for the nervous minute before you start?',
+      'You like a challenge. What’s your trick for the nervous minute before you start?',
     ],
     memory: [
-      'You like a new challenge. Which “how hard can it be?” turned out to be very hard indeed?',
+      'You like a new challenge. What looked easy right up until you tried it?',
       'You like taking on new things. What was your most ambitious plan as a child?',
       'You like trying new things. Which one surprised the people who know you best?',
       'Of all the new things you’ve taken on, which are you gladdest you didn’t talk yourself out of?',
     ],
     choice: [
-      'Faced with something new, do you read the instructions or press all the buttons, and how does it go?',
-      'You like a challenge. A month at sea, in space or at the South Pole: which would you take, and why?',
+      'Reading the instructions or pressing all the buttons: how do you take on something new?',
+      'You like a challenge. A month at sea, in space or at the South Pole: which, and what would you pack?',
     ],
     daydream: [
       'You like a challenge. If you had to go for a world record, which would give you the best chance?',
@@ -113,7 +113,7 @@ export const WORK_QUESTIONS = {
     ],
     opinion: [
       'You like taking on new things. What are you glad you tried once and need never do again?',
-      'You like a new challenge. Whose nerve do you most admire?',
+      'You like a new challenge. What do you watch other people do and think “I could do that”?',
     ],
   },
   balance: {
@@ -124,7 +124,7 @@ export const WORK_QUESTIONS = {
     ],
     recommendation: [
       'You make time for living well. Which small pleasure do too many people miss out on?',
-      'As someone who leaves room for life, what’s your best trick for making a weekend feel longer?',
+      'You leave room for life. What’s your trick for making a weekend feel longer?',
     ],
     memory: [
       'You like to work well, then live well. Which day off would you happily have all over again?',
@@ -133,8 +133,8 @@ export const WORK_QUESTIONS = {
       'What’s the best way you’ve ever celebrated getting a job done?',
     ],
     choice: [
-      'You value your time off. A month away or a year of long weekends: which would you take, and why?',
-      'When the work is done, is living well a full diary or an empty one for you, and why?',
+      'You value your time off. A month away or a year of long weekends: how would you spend your pick?',
+      'You like living well. Given a free day with no chores, would you fill it or guard it, and with what?',
     ],
     daydream: [
       'You take time off seriously. If you could invent a public holiday, how would we all spend it?',

@@ -14,9 +14,7 @@ export const DAY_OUT_QUESTIONS = {
       'When did a “short, easy hike” turn out to be neither?',
       'What’s the most unexpected thing you’ve come across on a trail?',
     ],
-    choice: [
-      'A hike can end at a summit, a waterfall or a noodle shop. Which do you want, and why?',
-    ],
+    choice: ['A summit, a waterfall or a noodle shop: how does your ideal hike end?'],
     daydream: ['If you could wake up at the foot of any mountain tomorrow, where would you be?'],
     opinion: ['What deserves a place in a hiking bag despite being completely unnecessary?'],
   },
@@ -36,7 +34,7 @@ export const DAY_OUT_QUESTIONS = {
       'Which exhibition did you expect nothing from and end up loving?',
     ],
     choice: [
-      'One wing of the museum is open: paintings, dinosaurs or old machines. Which do you hope it is, and why?',
+      'Paintings, dinosaurs or old machines: in which wing of a museum would I lose you, and for how long?',
     ],
     daydream: ['If you opened a one-room museum, what would it be devoted to?'],
     opinion: ['What can you never resist in a museum shop?'],
@@ -55,7 +53,7 @@ export const DAY_OUT_QUESTIONS = {
       asksFavourite('Which flea market find would you most like to know the life story of?'),
     ],
     choice: [
-      'One box to dig through at the market: records, crockery or old postcards. Which, and why?',
+      'Records, crockery or old postcards: which market box do you dig through, and what are you hoping for?',
     ],
     daydream: ['If you ran a flea market stall for a day, what would be on the table?'],
     opinion: ['What’s always better second-hand than new?'],
@@ -73,7 +71,7 @@ export const DAY_OUT_QUESTIONS = {
       'How far have you gone for the sake of a really good hot spring?',
       'What’s the best meal you’ve had on a hot spring trip?',
     ],
-    choice: ['An outdoor hot spring with snow, autumn leaves or a sea view: which wins, and why?'],
+    choice: ['Snow, autumn leaves or the open sea: what’s the view from your perfect hot spring?'],
     daydream: ['If you ran a tiny hot spring inn, what would guests rave about?'],
     opinion: ['Where does your mind wander after ten minutes in a hot spring?'],
   },
@@ -90,7 +88,9 @@ export const DAY_OUT_QUESTIONS = {
       'What’s your earliest memory of the sea?',
       'What’s the best thing you’ve ever found on a beach?',
     ],
-    choice: ['The seaside in high summer or empty in winter: which is more you, and why?'],
+    choice: [
+      'The seaside in high summer or empty in winter: which is more you, and what are you doing there?',
+    ],
     daydream: ['If someone lent you a hut by the sea for a week, how would you fill the days?'],
     opinion: ['How should a perfect day at the seaside end?'],
   },
@@ -108,7 +108,7 @@ export const DAY_OUT_QUESTIONS = {
       'Where’s the unlikeliest place you’ve stumbled on a lovely café?',
     ],
     choice: [
-      'An old café with velvet seats or a bright new one with perfect coffee: which gets you, and why?',
+      'Velvet seats and old jazz, or bright windows and perfect coffee: what does your kind of café look like?',
     ],
     daydream: [asksFavourite('If a café named an order after you, what would arrive?')],
     opinion: ['Rain outside, a window seat in a café, two free hours. How do you spend them?'],

@@ -16,7 +16,9 @@ export const EVENING_QUESTIONS = {
       'What was the book that turned you into a reader?',
       'When did a novel last make you laugh or cry in public?',
     ],
-    choice: ['A slim, perfect novel or a huge one to get lost in: which are you packing, and why?'],
+    choice: [
+      'A slim, perfect novel or a huge one to get lost in: which do you love more, and what’s your proof?',
+    ],
     daydream: ['If you could change the ending of one novel, what would happen instead?'],
     opinion: ['Which much-loved novel do you secretly not get?'],
   },
@@ -35,7 +37,7 @@ export const EVENING_QUESTIONS = {
       'What’s the first dish you were proud of cooking?',
       'Who taught you your best cooking trick, and what is it?',
     ],
-    choice: ['When you cook, is a recipe the law or a polite suggestion, and how does that go?'],
+    choice: ['The law or a polite suggestion: how do you treat a recipe when you cook?'],
     daydream: [
       'If you could take a cooking lesson anywhere in the world, what would you go to learn?',
     ],
@@ -55,7 +57,7 @@ export const EVENING_QUESTIONS = {
       'What’s the finest betrayal you’ve witnessed over a board game?',
     ],
     choice: [
-      'Board games of careful planning, wild luck or barefaced lying: which suit you, and why?',
+      'Careful planning, wild luck or barefaced lying: how do you tend to win at board games?',
     ],
     daydream: ['If you invented a board game, what would it be about?'],
     opinion: ['How do you behave when a board game is going very badly for you?'],
@@ -77,7 +79,9 @@ export const EVENING_QUESTIONS = {
       'Which video game victory are you unreasonably proud of?',
       'When did a video game make you stop playing just to look around?',
     ],
-    choice: ['In a video game, do you save the world first or do every side quest, and why?'],
+    choice: [
+      'Saving the world or doing every side quest: what do you really get up to in a video game?',
+    ],
     daydream: ['If you could keep one item or power from a video game, what would you take?'],
     opinion: ['Which bit of video game music will be in your head for life?'],
   },

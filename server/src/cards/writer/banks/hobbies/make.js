@@ -18,10 +18,10 @@ export const MAKE_QUESTIONS = {
       'What’s the last thing that made you stop and take a picture?',
     ],
     choice: [
-      'If you could photograph only people, places or animals for a year, which would it be, and why?',
+      'People, places or animals: if you could photograph only one for a year, what would fill the album?',
     ],
     daydream: ['If you could take a camera to any time in history, what would you come back with?'],
-    opinion: ['Which ordinary thing looks wonderful in a photograph?'],
+    opinion: ['Which ordinary thing can you never walk past without wanting a photo?'],
   },
   pottery: {
     shared: [
@@ -39,12 +39,12 @@ export const MAKE_QUESTIONS = {
       asksFavourite('Which piece of pottery would you be saddest to drop?'),
     ],
     choice: [
-      'Pottery that’s smooth and perfect or rough with thumbprints: which do you reach for, and why?',
+      'Smooth and perfect or rough with thumbprints: what does your kind of pottery look like?',
     ],
     daydream: [
       'If you had a pottery studio to yourself for a month, what would come out of the kiln?',
     ],
-    opinion: ['As a pottery person, what do you think makes the perfect mug?'],
+    opinion: ['With your pottery hat on, what makes the perfect mug?'],
   },
   baking: {
     shared: [
@@ -62,7 +62,7 @@ export const MAKE_QUESTIONS = {
       'Whose baking do you remember most fondly?',
     ],
     choice: [
-      'If you could bake only bread, only cakes or only biscuits, which would you keep, and why?',
+      'Bread, cakes or biscuits: if you could bake only one, what would be hardest to give up?',
     ],
     daydream: ['If you baked your own dream birthday cake, what would go in it?'],
     opinion: ['Which part of baking is secretly better than the eating?'],
@@ -82,7 +82,9 @@ export const MAKE_QUESTIONS = {
       'When did a few words of another language get you surprisingly far?',
       'What first made you curious about another language?',
     ],
-    choice: ['Would you rather speak ten languages badly or one more perfectly, and why?'],
+    choice: [
+      'Ten languages badly or one more perfectly: which would you take, and what would you do with it?',
+    ],
     daydream: ['If you could add one word to every language, what would it mean?'],
     opinion: ['Which language could you listen to all day without understanding a word?'],
   },
@@ -100,7 +102,7 @@ export const MAKE_QUESTIONS = {
       'Who or what got you interested in growing things?',
     ],
     choice: [
-      'Plants to eat, plants that flower or just enormous leaves: which would you grow, and why?',
+      'Things to eat, things that flower or just enormous leaves: what would fill your dream garden?',
     ],
     daydream: ['If a plant could review you as its owner, what would it say?'],
     opinion: ['Which plant or flower are you happiest to see come back each year?'],
@@ -118,9 +120,11 @@ export const MAKE_QUESTIONS = {
     recommendation: ['What’s your best odd fact about an animal?'],
     memory: [
       'Which “fact” did you happily repeat for years before learning it was wrong?',
-      'When has an odd fact you knew actually come in useful?',
+      'Every collector of odd facts starts somewhere. What were you an expert on at eight?',
     ],
-    choice: ['Odd facts about space, history or the deep sea: which do you want more of, and why?'],
+    choice: [
+      'Space, history or the deep sea: which has the best odd facts, and what’s your proof?',
+    ],
     daydream: ['If you could learn the true facts behind one mystery, which would you choose?'],
     opinion: ['Which dull-sounding subject is secretly full of great facts?'],
   },

@@ -18,7 +18,9 @@ export const MOVE_QUESTIONS = {
       'What’s the funniest thing you’ve seen while out on a run?',
       'How did running first talk you into it?',
     ],
-    choice: ['A run in warm rain or on a freezing, sunny day: which would you take, and why?'],
+    choice: [
+      'Warm rain, frosty sunshine or a summer night: what’s your idea of perfect running weather?',
+    ],
     daydream: [
       'If any city in the world closed its streets for you to run through, which would you pick?',
     ],
@@ -39,7 +41,9 @@ export const MOVE_QUESTIONS = {
       'When have you come closest to laughing in the middle of yoga?',
       'Who or what first got you onto a yoga mat?',
     ],
-    choice: ['Yoga that makes you work or yoga that’s nearly a nap: which is yours, and why?'],
+    choice: [
+      'Yoga that makes you work or yoga that’s nearly a nap: what does your ideal hour look like?',
+    ],
     daydream: [
       'If you designed a yoga retreat, what very un-yoga thing would be on the timetable?',
     ],
@@ -58,7 +62,9 @@ export const MOVE_QUESTIONS = {
       'What’s the best thing you’ve found by taking a wrong turn on a bike?',
       'How did you learn to ride a bike?',
     ],
-    choice: ['A flat ride by the water or a hard climb with a glorious descent: which, and why?'],
+    choice: [
+      'A flat ride by the water or a hard climb and a glorious descent: what’s your perfect day on a bike?',
+    ],
     daydream: ['If someone built you any bike you liked, what would it look like?'],
     opinion: ['What do you tell yourself halfway up a hill on a bike?'],
   },
@@ -75,7 +81,9 @@ export const MOVE_QUESTIONS = {
       'What do you remember about learning to swim?',
       'What’s the coldest swim you’ve had, and whose idea was it?',
     ],
-    choice: ['A swim in the sea, a lake or an empty pool: which would you take, and why?'],
+    choice: [
+      'The sea, a mountain lake or a pool all to yourself: what does your dream swim look like?',
+    ],
     daydream: ['If you could swim alongside any animal for an hour, which would you choose?'],
     opinion: ['Which swimming stroke best matches your personality?'],
   },
@@ -94,7 +102,7 @@ export const MOVE_QUESTIONS = {
       'When did you last dance for far longer than you meant to?',
       'What’s the first dance you remember learning?',
     ],
-    choice: ['Dancing with proper steps or making it all up: which is more fun for you, and why?'],
+    choice: ['Proper steps or making it all up: what happens when you get on a dance floor?'],
     daydream: ['If you could step into any dance scene from a film or video, which would it be?'],
     opinion: ['Who could you watch dance all day?'],
   },
@@ -113,7 +121,7 @@ export const MOVE_QUESTIONS = {
       'When did a short stroll get completely out of hand?',
       'What’s the last thing you saw on a walk that made you smile?',
     ],
-    choice: ['A walk by a river, through a park or down the back streets: which, and why?'],
+    choice: ['A river, a park or the back streets: where does a walk go when you’re in charge?'],
     daydream: ['If you could take a long walk with anyone from history, who would you ask?'],
     opinion: ['Which month is the best one for a long walk, and what makes it so?'],
   },

@@ -17,7 +17,7 @@ export const TICKET_QUESTIONS = {
       'Which act did you see live knowing nothing, and leave as a fan?',
     ],
     choice: [
-      'Live music in a tiny basement, a stadium or a field: where are you happiest, and why?',
+      'A tiny basement, a stadium or a muddy field: where has live music made you happiest?',
     ],
     daydream: ['If you ran a one-day music festival, which three acts would you book?'],
     opinion: ['What’s the best song to sing along to with a whole crowd?'],
@@ -32,10 +32,12 @@ export const TICKET_QUESTIONS = {
     contrast: ['You picked theatre and I didn’t. Which show would have me on my feet at the end?'],
     recommendation: [asksFavourite('Which play or musical would you see again tomorrow?')],
     memory: [
-      'What’s the best unplanned moment you’ve seen in a theatre?',
+      'Which performance do you wish everyone you know had been in the theatre for?',
       'What’s the cleverest thing you’ve seen done with a stage?',
     ],
-    choice: ['Would you rather leave a theatre humming, weeping or arguing, and why?'],
+    choice: [
+      'Humming, weeping or arguing: how do you like to leave a theatre, and which show last managed it?',
+    ],
     daydream: ['If you could turn any book or film into a stage show, what would you pick?'],
     opinion: ['Who would you go to see on stage in absolutely anything?'],
   },
@@ -55,7 +57,7 @@ export const TICKET_QUESTIONS = {
       'How did you end up cheering for whoever you cheer for?',
     ],
     choice: [
-      'From the stands, would you rather watch a dull win or a magnificent defeat, and why?',
+      'An easy win or a last-second nail-biter: what does your perfect day in the stands look like?',
     ],
     daydream: [
       'If you could be in the crowd for any moment in sporting history, which would it be?',
@@ -77,7 +79,9 @@ export const TICKET_QUESTIONS = {
       'What’s the hardest you’ve ever laughed at a comedy show?',
       'What did you think was the height of comedy when you were ten?',
     ],
-    choice: ['In a comedy double act, would you be the fool or the long-suffering one, and why?'],
+    choice: [
+      'The fool or the long-suffering one: which half of a comedy double act are you, and who’d be the other?',
+    ],
     daydream: ['If you had to do five minutes of stand-up, what would it be about?'],
     opinion: ['Which terrible joke will you defend as great comedy?'],
   },
@@ -117,7 +121,9 @@ export const TICKET_QUESTIONS = {
       'What’s the last film that kept you in your seat right through the credits?',
       'When have you heard a whole cinema gasp, laugh or sniffle at once?',
     ],
-    choice: ['After a film, do you want to talk it over at once or let it settle, and why?'],
+    choice: [
+      'Big laughs, a good cry or a proper fright: what do you want from a film, and which one last delivered?',
+    ],
     daydream: ['If you could step into one film for a day, which would it be?'],
     opinion: ['What’s your firmest opinion about cinema snacks?'],
   },
