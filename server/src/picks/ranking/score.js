@@ -20,10 +20,18 @@ function countBits(bits) {
 export const toHobbyMask = (hobbies) =>
   hobbies.reduce((mask, hobby) => mask | HOBBY_BITS.get(hobby), 0);
 
+export const countShared = (maskA, maskB) => countBits(maskA & maskB);
+
 /** 0.6 × Jaccard(hobbies) + 0.4 × (same work attitude), in whole points. */
 export function pointsFor(maskA, maskB, sameWorkAttitude) {
-  const forHobbies = (HOBBY_POINTS * countBits(maskA & maskB)) / countBits(maskA | maskB);
+  const forHobbies = (HOBBY_POINTS * countShared(maskA, maskB)) / countBits(maskA | maskB);
   return forHobbies + (sameWorkAttitude ? WORK_POINTS : 0);
+}
+
+/** Nobody who shares fewer of the hobbies in `mask` than this can reach `points`. */
+export function fewestSharedFor(points, mask, sameWorkAttitude) {
+  const fromHobbies = points - (sameWorkAttitude ? WORK_POINTS : 0);
+  return Math.max(0, Math.ceil((fromHobbies * countBits(mask)) / HOBBY_POINTS));
 }
 
 /** Points as the score from 0 to 1 that is stored with a pick. */

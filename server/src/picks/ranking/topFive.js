@@ -1,4 +1,4 @@
-import { pointsFor, toScore } from './score.js';
+import { countShared, fewestSharedFor, pointsFor, toScore } from './score.js';
 
 export const PICKS_PER_DAY = 5;
 
@@ -13,14 +13,15 @@ function keepIfAmongBest(best, id, points, place) {
 }
 
 function scanGroup(best, { masks, entries }, mask, sameWorkAttitude, excluded, placeInTie) {
-  let needed = lowestPoints(best);
+  let fewestShared = fewestSharedFor(lowestPoints(best), mask, sameWorkAttitude);
   for (let index = 0; index < masks.length; index++) {
+    // Nearly everyone falls at this first, cheap test.
+    if (countShared(mask, masks[index]) < fewestShared) continue;
     const points = pointsFor(mask, masks[index], sameWorkAttitude);
-    if (points < needed) continue;
     const candidate = entries[index];
-    if (excluded(candidate)) continue;
+    if (points < lowestPoints(best) || excluded(candidate)) continue;
     keepIfAmongBest(best, candidate.id, points, placeInTie(candidate));
-    needed = lowestPoints(best);
+    fewestShared = fewestSharedFor(lowestPoints(best), mask, sameWorkAttitude);
   }
 }
 
