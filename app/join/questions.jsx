@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui';
+
+export default function QuestionsRoute() {
+  return <Screen title="Questions" />;
+}

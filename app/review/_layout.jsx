@@ -1,0 +1,7 @@
+import { Stack } from 'expo-router';
+
+import { stackOptions } from '@/components/navigation/stackOptions';
+
+export default function ReviewLayout() {
+  return <Stack screenOptions={stackOptions} />;
+}

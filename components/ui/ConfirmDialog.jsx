@@ -1,0 +1,88 @@
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+
+import { radius, shadows, space } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+
+import Button from './Button';
+import IconTile from './IconTile';
+import Note from './Note';
+import Scrim from './Scrim';
+import Text from './Text';
+
+/** Asks before something that matters. `children` may hold a Field; `error` shows a failure. */
+export default function ConfirmDialog({
+  visible,
+  icon,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  danger,
+  busy,
+  disabled,
+  needsConnection,
+  error,
+  onConfirm,
+  onCancel,
+  children,
+}) {
+  const { colors } = useTheme();
+  if (!visible) return null;
+
+  function cancel() {
+    if (!busy) onCancel();
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={cancel}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.center}>
+        <Scrim onPress={cancel} />
+        <View style={[styles.dialog, { backgroundColor: colors.card }]}>
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            {icon && <IconTile icon={icon} tone={danger ? 'error' : 'accent'} size={52} />}
+            <Text heading variant="section">
+              {title}
+            </Text>
+            {Boolean(message) && (
+              <Text variant="small" color="secondary">
+                {message}
+              </Text>
+            )}
+            {children}
+            {Boolean(error) && <Note tone="error">{error}</Note>}
+            <View style={styles.actions}>
+              <Button
+                label={confirmLabel}
+                variant={danger ? 'danger' : 'primary'}
+                busy={busy}
+                disabled={disabled}
+                needsConnection={needsConnection}
+                onPress={() => onConfirm()}
+              />
+              <Button label={cancelLabel} variant="plain" disabled={busy} onPress={cancel} />
+            </View>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  center: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  dialog: {
+    width: '90%',
+    maxWidth: 420,
+    maxHeight: '86%',
+    borderRadius: radius.sheet,
+    boxShadow: shadows.raised,
+  },
+  content: { gap: space.md, padding: space.xl, paddingBottom: space.md },
+  actions: { gap: space.xs, marginTop: space.sm },
+});

@@ -1,0 +1,6 @@
+export const TONE_ICONS = {
+  accent: 'information-circle',
+  success: 'checkmark-circle',
+  warning: 'warning',
+  error: 'alert-circle',
+};
