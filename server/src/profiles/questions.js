@@ -1,6 +1,6 @@
 import { AREAS, CUISINES, HOBBY_GROUPS, WORK_ATTITUDES } from './choices.js';
 
-const TYPED_MAX_LENGTH = 60;
+export const TYPED_MAX_LENGTH = 60;
 
 /** Ionicons names, for hobbies and work attitudes. */
 const ICONS = {

@@ -1,0 +1,54 @@
+import { QUESTIONS } from '../../server/src/profiles/questions.js';
+import { cardsFromPicks } from '../population/cardsFromPicks.js';
+import { USAGE, readOptions } from './options.js';
+import { sampleMembers } from './sampleMembers.js';
+
+const MARGIN = ' '.repeat(8);
+
+/** Paragraphs wrapped to 80 columns, with a heading in the margin. */
+function section(heading, paragraphs) {
+  const lines = paragraphs.flatMap((text) => text.match(/\S(?:.{0,71}(?= |$)|\S*)/gu));
+  return heading.padEnd(MARGIN.length) + lines.join(`\n${MARGIN}`);
+}
+
+function asText({ answers, bio }, [firstCard], number) {
+  const chosen = QUESTIONS.filter(({ kind }) => kind === 'choice').map(
+    ({ key, options }) => options.find((option) => option.key === answers[key]).label,
+  );
+  const typed = QUESTIONS.filter(({ kind }) => kind === 'text').map(({ key }) =>
+    JSON.stringify(answers[key]),
+  );
+  const questions = firstCard.map(({ text, tag }, index) => `${index + 1}. ${text} [${tag}]`);
+  return [
+    `── ${number} `.padEnd(80, '─'),
+    section('Chose', [chosen.join(', ')]),
+    section('Typed', [typed.join(', ')]),
+    '',
+    section('Bio', [bio]),
+    '',
+    section('Card', questions),
+    '',
+  ].join('\n');
+}
+
+const asJson = ({ answers, bio }, cards) =>
+  JSON.stringify({ answers, bio, cards: cards.map((card) => card.map(({ text }) => text)) });
+
+function printSamples(options) {
+  const members = sampleMembers(options);
+  const format = options.json ? asJson : asText;
+  cardsFromPicks(members, options.seed).forEach(({ cards }, index) => {
+    console.log(format(members[index], cards, index + 1));
+  });
+}
+
+let options;
+try {
+  options = readOptions(process.argv.slice(2));
+} catch (error) {
+  console.error(`${error.message}\n\n${USAGE}`);
+  process.exit(2);
+}
+
+if (options.help) console.log(USAGE);
+else printSamples(options);
