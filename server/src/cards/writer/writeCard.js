@@ -13,6 +13,9 @@ const FOOD_TOPICS = ['cooking', 'baking', 'cuisine'];
 /** The ways in which questions can sound alike. */
 const SHAPES = ['kind', 'firstWord', 'questionWord'];
 
+/** Two alike questions can leave no unlike third; the card is then started again. */
+const MAX_RESTARTS = 8;
+
 /** Narrows the options by each preference in turn, passing over any that nothing left would meet. */
 const prefer = (options, ...preferences) =>
   preferences.reduce((left, suits) => (left.some(suits) ? left.filter(suits) : left), options);
@@ -27,6 +30,8 @@ const countAlike = (card, question, shape) =>
 
 const keepsVariety = (card, question) =>
   SHAPES.every((shape) => countAlike(card, question, shape) < 2);
+
+const isVaried = ([first, ...others]) => keepsVariety(others, first.question);
 
 // Having your own words read back wears thin twice as fast as anything else.
 const wear = ({ questions, unasked, quote }) =>
@@ -43,8 +48,8 @@ function bestSubjects(subjects, { place, card }) {
     (subject) => subject.place === 'opener',
     // Hobbies in common open the cards, until each has had a good run and the others get a turn.
     (subject) => place === 'opener' && subject.isShared && wear(subject) < OPENING_DRAWS,
-    (subject) => subject.unasked.some((question) => keepsVariety(card, question)),
     (subject) => !(hasQuote && subject.quote),
+    (subject) => subject.unasked.some((question) => keepsVariety(card, question)),
     (subject) => !(hasFood && FOOD_TOPICS.includes(subject.topic)),
   );
   return prefer(
@@ -118,8 +123,13 @@ export function writeCard({ seed, sender, recipient, usedIds }) {
     return { subject, question: oneOf(bestQuestions(subject, turn)) };
   }
 
+  function drawCard(restartsLeft) {
+    const card = PLACES.reduce((drawn, place) => [...drawn, draw(place, drawn)], []);
+    return isVaried(card) || restartsLeft === 0 ? card : drawCard(restartsLeft - 1);
+  }
+
   // A place whose own questions have run out borrows another's, so the arc is restored at the end.
-  return PLACES.reduce((card, place) => [...card, draw(place, card)], [])
+  return drawCard(MAX_RESTARTS)
     .sort((a, b) => PLACES.indexOf(a.subject.place) - PLACES.indexOf(b.subject.place))
     .map(present);
 }

@@ -101,16 +101,17 @@ test('each card runs from a hobby through a story to the table, on three topics'
   }
 });
 
-test('no card has three questions of one shape', () => {
+test('no card has three questions of one shape, or two quotes', () => {
   for (const card of allCards) {
     for (const shape of ['kind', 'firstWord', 'questionWord']) {
       assert.ok(countDistinct(card, ({ id }) => QUESTIONS_BY_ID.get(id)[shape]) > 1, shape);
     }
+    assert.ok(card.filter(({ quotes }) => quotes).length <= 1);
   }
 });
 
-test('nearly every first card quotes the recipient exactly once', () => {
-  const quoting = pairs.filter(({ cards }) => cards[0].filter(({ quotes }) => quotes).length === 1);
+test('nearly every first card quotes the recipient', () => {
+  const quoting = pairs.filter(({ cards }) => cards[0].some(({ quotes }) => quotes));
   assert.ok(quoting.length / pairs.length > 0.95);
 });
 

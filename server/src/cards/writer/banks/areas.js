@@ -2,7 +2,7 @@
 export const AREA_QUESTIONS = {
   ebisu: {
     shared: [
-      'We both picked Ebisu. If dinner there goes well, what’s your idea of a good second stop?',
+      'We both picked Ebisu. If we had starter, main and dessert in three places, what would each one be?',
     ],
     contrast: [
       'You picked Ebisu and I didn’t, but I can be bribed with food. What would you lure me there with?',
@@ -11,7 +11,7 @@ export const AREA_QUESTIONS = {
       'If we wandered round Ebisu hungry, what would make you stop and say “this one”?',
     ],
     choice: [
-      'Ebisu does both candlelight and noisy little counters. Which sort of evening brings out your best?',
+      'Ebisu does both candlelight and noisy little counters. Which are we choosing, and what’s on the table?',
     ],
     daydream: [
       'You picked Ebisu, which is named after a beer. Which food or drink would you name a town after?',
@@ -29,7 +29,7 @@ export const AREA_QUESTIONS = {
       'Shibuya is your pick rather than mine, so I’d follow you. Where to, once we’re over the crossing?',
     ],
     recommendation: [
-      'If we met in Shibuya and wanted to escape the crowds, where would you steer us?',
+      'If we met in Shibuya an hour before dinner, what would you want to browse, see or snack on?',
     ],
     choice: [
       'Shibuya from a rooftop or a tiny back-street counter: where are we sitting, and what’s in your glass?',
@@ -47,7 +47,7 @@ export const AREA_QUESTIONS = {
   shinjuku: {
     shared: ['We both picked Shinjuku. Supposing we find the same exit, where to first?'],
     contrast: [
-      'You picked Shinjuku and I didn’t. What’s my reward if I make it out of the station?',
+      'You picked Shinjuku and I didn’t. Once I’ve found my way out of the station, what are we eating?',
     ],
     recommendation: [
       'Shinjuku has huge bookshops, arcades and a free view from the 45th floor. Where to before dinner?',

@@ -22,9 +22,7 @@ export const CUISINE_QUESTIONS = {
       'We both picked sushi. Which piece do you start with, and which do you save for last?',
       'We both like sushi. What should we order two of, to avoid an argument?',
     ],
-    contrast: [
-      'Sushi is your pick rather than mine, so I’m in your hands. Which piece do I have to try?',
-    ],
+    contrast: ['Sushi is your pick rather than mine, so you choose. Which piece do I have to try?'],
     recommendation: ['What’s the most underrated thing on a sushi menu?'],
     memory: [
       'Where did you have sushi so good that the conversation stopped?',
@@ -111,7 +109,7 @@ export const CUISINE_QUESTIONS = {
       'We both like Korean food. Which little side dish will you be asking for more of?',
     ],
     contrast: [
-      'You picked Korean and I didn’t, but I’m easily led. Which dish should I fall for first?',
+      'You picked Korean and I didn’t, but I’ll come hungry. Which dish should I fall for first?',
     ],
     recommendation: ['What’s the best Korean dish for a cold, wet evening?'],
     memory: ['Which dish first got you hooked on Korean food?'],

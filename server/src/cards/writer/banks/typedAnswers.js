@@ -12,22 +12,22 @@ export const WORK_HIGHLIGHT_QUESTIONS = {
   ],
   daydream: [
     'The high point of your working day: {answer}. If that moment had a theme song, what would it be?',
-    'Your workday highlight: {answer}. If you were a cartoon, how would you be drawn at that moment?',
+    'Your workday highlight: {answer}. When a day has gone that well, how do you like to celebrate?',
     'Your workday highlight: {answer}. If you could add one wildly unrealistic perk, what would it be?',
   ],
   opinion: [
     'Asked for the best part of a working day, you said {answer}. What’s the best part of a day off?',
     'Your workday highlight: {answer}. Which part of the day would you gladly hand to a robot?',
     'For the best bit of a working day, you put {answer}. What comes a close second?',
-    'For the best bit of a working day, you put {answer}. What’s the nearest thing to that feeling outside work?',
+    'For the best bit of a working day, you put {answer}. How would a sports commentator call that moment?',
   ],
 };
 
 export const WISH_QUESTIONS = {
   memory: [
     'On your list to try: {answer}. Who or what first put the idea in your head?',
-    'Something you’d love to try: {answer}. What did you see or hear that made you think “one day”?',
-    'Asked what you’d love to try, you said {answer}. How long has that been brewing, and what set it off?',
+    'Something you’d love to try: {answer}. What’s the last wish you ticked off, and how was it?',
+    'Asked what you’d love to try, you said {answer}. What did you nearly write instead?',
   ],
   choice: [
     'On your list to try: {answer}. Accomplice, cheerleader or photographer: what job would you give me?',
@@ -36,8 +36,8 @@ export const WISH_QUESTIONS = {
     'Something you’d love to try: {answer}. The day it happens, what’s the celebration dinner?',
     'On your list to try: {answer}. If we plotted it on a napkin over dinner, what would step one be?',
     'Your wish list says {answer}. If you could keep one photo from that day, what would be in it?',
-    'Your wish list says {answer}. Who would you tell first, and what would they say?',
-    'On your list to try: {answer}. If it were all arranged for tomorrow, how would you feel tonight?',
+    'Your wish list says {answer}. Once you’ve done it, who’s never going to hear the end of it?',
+    'On your list to try: {answer}. If it were all arranged for tomorrow, what would you be looking up tonight?',
   ],
   opinion: [
     'Asked what you’d love to try, you said {answer}. When you picture it, what’s the best bit?',

@@ -12,13 +12,13 @@ export const WORK_QUESTIONS = {
     ],
     memory: [
       'You like getting really good at things. What did you practise endlessly as a child?',
-      'You like getting good at things. When did something finally click after ages of not clicking?',
+      'You like getting good at things. Which everyday task have you turned into a fine art?',
       'You like getting really good at things. What’s the first thing you ever felt properly good at?',
       'You like getting really good at things. Which silly game or party trick have you taken far too seriously?',
     ],
     choice: [
       'You care about craft. A week beside a master chef, carpenter or pianist: whose secrets do you want?',
-      'You like mastering things. Books, videos or stubborn trial and error: how did you crack the last one?',
+      'You like mastering things. Cooking, a sport or an instrument: where would you put 1,000 free hours?',
     ],
     daydream: [
       'You like mastering things. If you could be anyone’s apprentice for a year, whose door would you knock on?',
@@ -134,7 +134,7 @@ export const WORK_QUESTIONS = {
     ],
     choice: [
       'You value your time off. A month away or a year of long weekends: how would you spend your pick?',
-      'You like living well. Given a free day with no chores, would you fill it or guard it, and with what?',
+      'You like living well. Big plans or none at all: what does a day with no work and no chores turn into?',
     ],
     daydream: [
       'You take time off seriously. If you could invent a public holiday, how would we all spend it?',

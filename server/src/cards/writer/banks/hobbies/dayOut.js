@@ -68,7 +68,7 @@ export const DAY_OUT_QUESTIONS = {
     contrast: ['You picked hot springs and I didn’t. Which one would show me what I’m missing?'],
     recommendation: ['Which hot spring town would be worth the trip even without the baths?'],
     memory: [
-      'How far have you gone for the sake of a really good hot spring?',
+      'What’s the longest journey you’ve made for the sake of a really good hot spring?',
       'What’s the best meal you’ve had on a hot spring trip?',
     ],
     choice: ['Snow, autumn leaves or the open sea: what’s the view from your perfect hot spring?'],

@@ -65,7 +65,7 @@ export const EVENING_QUESTIONS = {
   video_games: {
     shared: [
       'We both picked video games. Which game’s world would you book a holiday in?',
-      'Two players, then. What’s the first video game you really loved?',
+      'Two gamers, then. What’s the first video game you really loved?',
       'We both like video games. What sort of teammate would I be getting?',
       asksFavourite(
         'You picked video games too! Which one do you wish you could forget and play fresh?',

@@ -44,7 +44,7 @@ export const MAKE_QUESTIONS = {
     daydream: [
       'If you had a pottery studio to yourself for a month, what would come out of the kiln?',
     ],
-    opinion: ['With your pottery hat on, what makes the perfect mug?'],
+    opinion: ['If you were making the perfect mug, what would you be fussiest about?'],
   },
   baking: {
     shared: [

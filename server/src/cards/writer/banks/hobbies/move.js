@@ -90,7 +90,7 @@ export const MOVE_QUESTIONS = {
   dancing: {
     shared: [
       asksFavourite('We both picked dancing. Which song gets you up every single time?'),
-      'We both like to dance. Where’s the unlikeliest place you’ve ended up doing it?',
+      'We both like to dance. What’s the unlikeliest place you’ve turned into a dance floor?',
       'Two votes for dancing. Which style would you love to wake up brilliant at?',
       'You picked dancing too! How would your friends describe your moves?',
     ],
