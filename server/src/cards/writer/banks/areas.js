@@ -98,7 +98,7 @@ export const AREA_QUESTIONS = {
       'If we met in Marunouchi and took a bullet train to dinner instead, where would we eat?',
     ],
     memory: [
-      'You picked Marunouchi, right by Tokyo Station. What’s the best thing you’ve brought back from a trip to eat?',
+      'You picked Marunouchi, where the bullet trains come in. What’s the tastiest souvenir you’ve brought back?',
     ],
   },
   omotesando: {
@@ -146,7 +146,7 @@ export const AREA_QUESTIONS = {
       'You picked Roppongi, which is good at views. What’s the best one you’ve ever had with a meal?',
     ],
     choice: [
-      'In Roppongi, a gallery before dinner or a night view after it: what would get you talking more?',
+      'Old masters or baffling modern art: what should we see in Roppongi, to have plenty to say at dinner?',
     ],
     daydream: [
       'If we met under Roppongi’s giant spider with the whole evening ahead, what would you want to do first?',

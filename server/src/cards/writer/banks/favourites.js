@@ -17,7 +17,7 @@ export const FAVOURITE_QUESTIONS = {
     memory: 'What has stayed with you from your first visit?',
     choice: 'The building or what’s inside it: what made you fall for the place?',
     daydream: 'If you had it to yourself for an hour, where would you spend it?',
-    opinion: 'What does it get right that the others don’t?',
+    opinion: 'Which corner of it do you find hardest to leave?',
   },
   markets: {
     lead: 'Your favourite flea market find',
@@ -63,7 +63,7 @@ export const FAVOURITE_QUESTIONS = {
     lead: 'Your favourite yoga pose',
     recommendation: 'How would you talk a nervous beginner into it?',
     memory: 'How did your first attempt go?',
-    choice: 'Serene, heroic or about to topple: how does it make you feel?',
+    choice: 'Instant friends or a long feud: what’s your history with it?',
     daydream: 'If you could rename it after how it feels, what would you call it?',
     opinion: 'Which pose is its arch-enemy?',
   },

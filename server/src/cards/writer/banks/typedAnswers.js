@@ -12,7 +12,7 @@ export const WORK_HIGHLIGHT_QUESTIONS = {
   ],
   daydream: [
     'The high point of your working day: {answer}. If that moment had a theme song, what would it be?',
-    'Your workday highlight: {answer}. When a day has gone that well, how do you like to celebrate?',
+    'Your workday highlight: {answer}. As a child, what did you imagine the best part of a job would be?',
     'Your workday highlight: {answer}. If you could add one wildly unrealistic perk, what would it be?',
   ],
   opinion: [
