@@ -47,6 +47,7 @@ module.exports = defineConfig([
     files: ['server/**', 'dev/**', 'test/**', '*.config.js'],
     languageOptions: { globals: globals.node },
   },
+  { files: ['server/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   {
     files: ['**/__tests__/**', 'test/screens/**'],
     ignores: ['server/**', 'dev/**'],
