@@ -1,0 +1,3 @@
+export const pickTasks = {};
+
+export async function runDailyPicks(_ctx) {}
