@@ -19,7 +19,7 @@ export const WORK_HIGHLIGHT_QUESTIONS = {
     'Asked for the best part of a working day, you said {answer}. What’s the best part of a day off?',
     'Your workday highlight: {answer}. Which part of the day would you gladly hand to a robot?',
     'For the best bit of a working day, you put {answer}. What comes a close second?',
-    'For the best bit of a working day, you put {answer}. How would a sports commentator call that moment?',
+    'For the best bit of a working day, you put {answer}. What do you love about it?',
   ],
 };
 

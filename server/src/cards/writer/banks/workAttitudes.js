@@ -133,7 +133,7 @@ export const WORK_QUESTIONS = {
       'What’s the best way you’ve ever celebrated getting a job done?',
     ],
     choice: [
-      'You value your time off. A month away or a year of long weekends: how would you spend your pick?',
+      'You value your time off. Given a month away or a year of long weekends, what would you do?',
       'You like living well. Big plans or none at all: what does a day with no work and no chores turn into?',
     ],
     daydream: [

@@ -60,7 +60,7 @@ export const MOVE_QUESTIONS = {
     recommendation: ['Which place is far better seen from a bike?'],
     memory: [
       'What’s the best thing you’ve found by taking a wrong turn on a bike?',
-      'How did you learn to ride a bike?',
+      'What’s the furthest a bike has ever taken you, and how did you celebrate?',
     ],
     choice: [
       'A flat ride by the water or a hard climb and a glorious descent: what’s your perfect day on a bike?',
