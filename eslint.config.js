@@ -35,6 +35,7 @@ module.exports = defineConfig([
   expo,
   {
     languageOptions: { ecmaVersion: 'latest' },
+    settings: { 'import/resolver': { typescript: { project: './jsconfig.json' } } },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-named-as-default': 'off',
