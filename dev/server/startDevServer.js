@@ -24,7 +24,15 @@ export async function startDevServer({ settings, clock, standIns, devRoutes = []
 }
 
 /** The job queue keeps real time, so whoever moves the clock also does what then falls due. */
-export function moveClock(ctx, duration) {
+export async function moveClock(ctx, duration) {
   ctx.clock.advance(duration);
-  return runDueWork(ctx);
+  await runDueWork(ctx);
+  // Any request teaches an open app the new time, so give each a reason to make one.
+  const signedIn = await ctx.db.query(
+    'SELECT DISTINCT user_id FROM sessions WHERE user_id IS NOT NULL',
+  );
+  await ctx.hub.publish(
+    signedIn.map((row) => row.user_id),
+    'picks:updated',
+  );
 }
