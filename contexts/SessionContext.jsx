@@ -8,7 +8,7 @@ import { authorise } from '@/src/api/client';
 import { queryKeys } from '@/src/api/queryKeys';
 import { tokenStore } from '@/src/services/tokenStore';
 
-const SESSION = 'sumire.session';
+const SESSION = 'sumire.token';
 
 const meQuery = { queryKey: queryKeys.me, queryFn: accountApi.me };
 

@@ -13,5 +13,5 @@ export function ToastProvider({ Host, children }) {
   );
 }
 
-/** Returns `showToast({ message, title?, tone?, icon?, actionLabel?, onPress? })`. */
+/** Returns `showToast({ message, title?, tone?, icon?, actionLabel?, onPress? })`; null hides it. */
 export const useToast = () => use(ToastContext);

@@ -1,9 +1,15 @@
 import { Stack } from 'expo-router';
 
 import { stackOptions } from '@/components/navigation/stackOptions';
+import MatchSheet from '@/components/today/MatchSheet';
 import { useTimeZoneSync } from '@/hooks/useTimeZoneSync';
 
 export default function MemberLayout() {
   useTimeZoneSync();
-  return <Stack screenOptions={stackOptions} />;
+  return (
+    <>
+      <Stack screenOptions={stackOptions} />
+      <MatchSheet />
+    </>
+  );
 }

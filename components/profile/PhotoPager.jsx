@@ -17,9 +17,9 @@ const TURNS = [
 
 /**
  * A member's photos, turned by a tap on either side. All are loaded at once, so turning is instant.
- * `children` sit on a shade along the bottom edge.
+ * `onPress` is for a tap in the middle, and `children` sit on a shade along the bottom edge.
  */
-export default function PhotoPager({ profile, style, children }) {
+export default function PhotoPager({ profile, inert, onPress, style, children }) {
   const { colors } = useTheme();
   const { photos, nickname } = profile;
   const [chosen, setChosen] = useState(null);
@@ -32,6 +32,7 @@ export default function PhotoPager({ profile, style, children }) {
 
   return (
     <View style={[styles.pager, { backgroundColor: colors.accentTint }, style]}>
+      {photos.length === 0 && <Photo placeholderIcon="person" style={StyleSheet.absoluteFill} />}
       {photos.map((path, index) => (
         <Photo
           key={path}
@@ -41,6 +42,15 @@ export default function PhotoPager({ profile, style, children }) {
           style={[StyleSheet.absoluteFill, index !== current && styles.hidden]}
         />
       ))}
+      {onPress && (
+        <Touchable
+          aria-hidden
+          tabIndex={-1}
+          inert={inert}
+          onPress={onPress}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       {photos.length > 1 && (
         <>
           <Row gap={space.xs} style={[styles.dots, { backgroundColor: colors.scrim }]}>
@@ -59,6 +69,7 @@ export default function PhotoPager({ profile, style, children }) {
             <Touchable
               key={side}
               aria-label={label}
+              inert={inert}
               onPress={() => turn(by)}
               style={[styles.side, styles[side]]}
             >

@@ -2,12 +2,16 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { useConnection } from '@/contexts/ConnectionContext';
 
-/** The base of everything pressable. `needsConnection` disables it while offline. */
+/**
+ * The base of everything pressable. `needsConnection` disables it while offline; `inert` keeps its
+ * look but ignores taps and the keyboard.
+ */
 export default function Touchable({
   role = 'button',
   disabled,
   busy,
   needsConnection,
+  inert,
   style,
   ...props
 }) {
@@ -18,8 +22,13 @@ export default function Touchable({
       role={role}
       aria-busy={busy}
       disabled={unavailable || Boolean(busy)}
-      style={({ pressed }) => [style, pressed && styles.pressed, unavailable && styles.unavailable]}
+      style={({ pressed }) => [
+        style,
+        pressed && !inert && styles.pressed,
+        unavailable && styles.unavailable,
+      ]}
       {...props}
+      {...(inert && { tabIndex: -1, onPress: undefined })}
     />
   );
 }

@@ -33,17 +33,20 @@ export function createSocket(url, timing = DEFAULT_TIMING) {
     }
   }
 
+  // The server opens every socket, then either says "ready" or closes it with the reason.
+  function admitted() {
+    isOpen = true;
+    failures = 0;
+    schedule(beat, timing.heartbeat);
+    emit(SOCKET_OPENED);
+  }
+
   function open() {
     connection = new WebSocket(url, ['sumire', `bearer.${token}`]);
-    connection.onopen = () => {
-      isOpen = true;
-      failures = 0;
-      schedule(beat, timing.heartbeat);
-      emit(SOCKET_OPENED);
-    };
     connection.onmessage = (message) => {
       const { event, data, replyTo } = JSON.parse(message.data);
       if (replyTo) awaitingReply.get(replyTo)?.resolve({ event, data });
+      else if (event === 'ready') admitted();
       else emit(event, data);
     };
     connection.onclose = ({ code }) => drop(code);
@@ -54,7 +57,7 @@ export function createSocket(url, timing = DEFAULT_TIMING) {
   function release() {
     clearTimeout(timer);
     if (connection) {
-      Object.assign(connection, { onopen: null, onmessage: null, onclose: null }).close();
+      Object.assign(connection, { onmessage: null, onclose: null }).close();
     }
     connection = null;
     isOpen = false;

@@ -3,6 +3,8 @@ import { AxiosError } from 'axios';
 
 import { api } from '@/src/api/client';
 
+export const READY = { data: JSON.stringify({ event: 'ready' }) };
+
 class Refusal {
   constructor(status, error) {
     Object.assign(this, { status, data: { error } });
@@ -53,7 +55,9 @@ function acceptSockets(server) {
   return class {
     constructor() {
       server.socket = this;
-      setTimeout(() => (server.reachable ? this.onopen?.() : this.onclose?.({ code: 1006 })));
+      setTimeout(() =>
+        server.reachable ? this.onmessage?.(READY) : this.onclose?.({ code: 1006 }),
+      );
     }
 
     async send(frame) {

@@ -10,7 +10,7 @@ import { tokenStore } from '@/src/services/tokenStore';
 import { startFakeServer } from './fakeServer';
 import { buildMe, buildPicks } from './fixtures';
 
-const SESSION = 'sumire.session';
+const SESSION = 'sumire.token';
 
 export const storedToken = () => tokenStore.read(SESSION);
 

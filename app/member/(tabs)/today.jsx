@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui';
-
-export default function TodayRoute() {
-  return <Screen title="Today" />;
-}
+export { default } from '@/components/today/Today';

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { useWindowDimensions } from 'react-native';
+
+import { EmptyState, QueryState, Screen } from '@/components/ui';
+import { usePicks } from '@/hooks/usePicks';
+import { formatDay, fromCalendarDate } from '@/src/utils/dates';
+
+import DayDone from './DayDone';
+import Deck from './Deck';
+import NextRefresh from './NextRefresh';
+
+const SHORT_SCREEN = 700;
+
+const openPick = (pick) => router.navigate(`/member/pick/${pick.id}`);
+
+export default function Today() {
+  const query = usePicks();
+  const compact = useWindowDimensions().height < SHORT_SCREEN;
+  const today = query.data;
+  const eyebrow = today && formatDay(fromCalendarDate(today.day));
+
+  if (today?.picks.some(({ action }) => action === 'none')) {
+    return <Deck {...today} eyebrow={eyebrow} compact={compact} onOpen={openPick} />;
+  }
+
+  return (
+    <Screen eyebrow={eyebrow ?? 'Sumire'} title="Today">
+      <QueryState query={query}>
+        {({ picks, refreshAt }) =>
+          picks.length > 0 ? (
+            <DayDone picks={picks} refreshAt={refreshAt} compact={compact} onOpen={openPick} />
+          ) : (
+            <EmptyState
+              title="Nobody new today"
+              message="There’s no one new for you just now, and we’d rather wait than repeat ourselves."
+            >
+              <NextRefresh refreshAt={refreshAt} />
+            </EmptyState>
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}

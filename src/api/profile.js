@@ -1,0 +1,5 @@
+import { api } from './client';
+
+export const profileApi = {
+  get: () => api.get('/profile'),
+};
