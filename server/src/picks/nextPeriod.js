@@ -2,7 +2,8 @@ import { DateTime } from 'luxon';
 
 const DAY_STARTS_AT = 5;
 
-const addDays = (day, days) => DateTime.fromISO(day, { zone: 'utc' }).plus({ days }).toISODate();
+export const addDays = (day, days) =>
+  DateTime.fromISO(day, { zone: 'utc' }).plus({ days }).toISODate();
 
 /** The day of picks that a local time falls in: the small hours belong to the day before. */
 const dayOf = (time) => addDays(time.toISODate(), time.hour < DAY_STARTS_AT ? -1 : 0);

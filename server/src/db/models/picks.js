@@ -1,9 +1,15 @@
 import { DataTypes } from 'sequelize';
-import { uuidKey } from './columns.js';
+import { keyPart, uuidKey } from './columns.js';
 
 const { DATE, DATEONLY, REAL, TEXT, UUID } = DataTypes;
 
 export const definePickModels = (sequelize) => ({
+  PickBatch: sequelize.define('pickBatch', {
+    userId: keyPart(UUID),
+    day: keyPart(DATEONLY),
+    expiresAt: DATE,
+  }),
+
   DailyPick: sequelize.define('dailyPick', {
     id: uuidKey(),
     userId: UUID,
@@ -13,4 +19,6 @@ export const definePickModels = (sequelize) => ({
     action: TEXT,
     expiresAt: DATE,
   }),
+
+  Like: sequelize.define('like', { fromId: keyPart(UUID), toId: keyPart(UUID), createdAt: DATE }),
 });
