@@ -69,7 +69,10 @@ export default function PickProfile() {
         compact
         needsConnection
         onPress={() =>
-          router.push({ pathname: '/member/report', params: { targetId: profile.id } })
+          router.push({
+            pathname: '/member/report',
+            params: { targetId: profile.id, name: profile.nickname },
+          })
         }
       />
     </Screen>
