@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui';
-
-export default function ReviewRoute() {
-  return <Screen title="Review" />;
-}
+export { default } from '@/components/review/applicants/Applicants';

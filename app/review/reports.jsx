@@ -1,0 +1,1 @@
+export { default } from '@/components/review/reports/Reports';
