@@ -3,9 +3,18 @@ import { hashText } from './tieOrder.js';
 
 const audienceKey = (gender, seekingGender) => `${gender} seeking ${seekingGender}`;
 
+function shelfOf({ group: { masks, shelves }, mask }) {
+  const index = masks.indexOf(mask);
+  if (index >= 0) return shelves[index];
+  masks.push(mask);
+  shelves.push([]);
+  return shelves.at(-1);
+}
+
 /**
  * Everyone who can be picked, arranged for quick ranking: one group for each gender, sought
- * gender and work attitude, with the group's hobby masks side by side in an array of their own.
+ * gender and work attitude. In a group, those with the same hobbies share a shelf and are scored
+ * once between them: `masks[n]` holds the hobbies of everyone on `shelves[n]`.
  *
  * A member is `{ id, gender, seekingGender, birthDate, area, hobbies, workAttitude }`.
  */
@@ -25,31 +34,17 @@ export class Pool {
   set({ id, gender, seekingGender, birthDate, area, hobbies, workAttitude }) {
     this.delete(id);
     const group = this.#groupOf(gender, seekingGender, workAttitude);
-    const entry = {
-      id,
-      area,
-      born: Number(birthDate.replaceAll('-', '')),
-      hash: hashText(id),
-      mask: toHobbyMask(hobbies),
-      group,
-      position: group.entries.length,
-    };
-    group.entries.push(entry);
-    group.masks.push(entry.mask);
+    const born = Number(birthDate.replaceAll('-', ''));
+    const entry = { id, area, born, hash: hashText(id), mask: toHobbyMask(hobbies), group };
+    shelfOf(entry).push(entry);
     this.#entries.set(id, entry);
   }
 
   delete(id) {
     const entry = this.#entries.get(id);
     if (!entry) return;
-    // The group's last entry fills the gap, so nothing else has to move.
-    const { group, position } = entry;
-    const last = group.entries.at(-1);
-    last.position = position;
-    group.entries[position] = last;
-    group.masks[position] = last.mask;
-    group.entries.pop();
-    group.masks.pop();
+    const shelf = shelfOf(entry);
+    shelf.splice(shelf.indexOf(entry), 1);
     this.#entries.delete(id);
   }
 
@@ -63,7 +58,7 @@ export class Pool {
     const groups = this.#audiences.get(key) ?? [];
     const known = groups.find((group) => group.workAttitude === workAttitude);
     if (known) return known;
-    const group = { gender, seekingGender, workAttitude, entries: [], masks: [] };
+    const group = { gender, seekingGender, workAttitude, masks: [], shelves: [] };
     this.#audiences.set(key, [...groups, group]);
     return group;
   }

@@ -12,15 +12,16 @@ function keepIfAmongBest(best, id, points, place) {
   if (best.length > PICKS_PER_DAY) best.pop();
 }
 
-function scanGroup(best, { masks, entries }, mask, sameWorkAttitude, excluded, placeInTie) {
+function scanGroup(best, { masks, shelves }, mask, sameWorkAttitude, excluded, placeInTie) {
   let fewestShared = fewestSharedFor(lowestPoints(best), mask, sameWorkAttitude);
   for (let index = 0; index < masks.length; index++) {
-    // Nearly everyone falls at this first, cheap test.
+    // Nearly every shelf falls at this first, cheap test.
     if (countShared(mask, masks[index]) < fewestShared) continue;
     const points = pointsFor(mask, masks[index], sameWorkAttitude);
-    const candidate = entries[index];
-    if (points < lowestPoints(best) || excluded(candidate)) continue;
-    keepIfAmongBest(best, candidate.id, points, placeInTie(candidate));
+    if (points < lowestPoints(best)) continue;
+    for (const candidate of shelves[index]) {
+      if (!excluded(candidate)) keepIfAmongBest(best, candidate.id, points, placeInTie(candidate));
+    }
     fewestShared = fewestSharedFor(lowestPoints(best), mask, sameWorkAttitude);
   }
 }
