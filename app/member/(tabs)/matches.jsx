@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui';
-
-export default function MatchesRoute() {
-  return <Screen title="Matches" />;
-}
+export { default } from '@/components/matches/MatchList';

@@ -1,0 +1,17 @@
+const CARD_TURNS = {
+  answer: 'Your turn: three questions for you',
+  wait: 'Their turn to answer your card',
+  start: 'Send your first question card',
+  send: 'Answers are in. Send another?',
+};
+
+/** One line on whose turn it is, with the most pressing thing first. */
+export function nextMove({ partnerAvailable, proposal, cardTurn, unreadCount, can }) {
+  if (!partnerAvailable) return 'Not available right now';
+  if (proposal?.can.reply) return 'Your turn: you’re invited on a date';
+  if (proposal?.state === 'booking_failed') return 'Booking failed. Pick another place';
+  if (cardTurn === 'answer') return CARD_TURNS.answer;
+  if (unreadCount > 0 && can.chat) return unreadCount === 1 ? 'New message' : 'New messages';
+  if (proposal?.can.withdraw) return 'Their turn to reply to your proposal';
+  return CARD_TURNS[cardTurn];
+}

@@ -1,0 +1,23 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { QueryState, Screen } from '@/components/ui';
+import { useMatch } from '@/hooks/useMatch';
+import { MATCHES_PATH } from '@/src/utils/matches';
+
+import MatchEnded from './MatchEnded';
+
+/** Gives a screen the live `match` that its route names, and stands in while there is none. */
+export default function withMatch(MatchScreen) {
+  return function MatchRoute() {
+    const { id } = useLocalSearchParams();
+    const query = useMatch(id);
+
+    if (query.hasEnded) return <MatchEnded partner={query.data?.partner} />;
+    if (query.data) return <MatchScreen key={id} match={query.data} />;
+    return (
+      <Screen back={MATCHES_PATH} title="Match">
+        <QueryState query={query} />
+      </Screen>
+    );
+  };
+}
