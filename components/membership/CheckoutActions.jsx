@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+
+import { Button, Note } from '@/components/ui';
+
+/** Buying the chosen `offer`, if there is one, and restoring, under what came of the last try. */
+export default function CheckoutActions({ checkout, offer }) {
+  const { purchase, restore, outcome, hasPaid } = checkout;
+  return (
+    <>
+      {outcome && <Note tone={outcome.tone}>{outcome.message}</Note>}
+      <View>
+        {offer && !hasPaid && (
+          <Button
+            label={`Subscribe for ${offer.price}`}
+            busy={purchase.isPending}
+            disabled={restore.isPending}
+            needsConnection
+            onPress={() => purchase.mutate(offer.plan)}
+          />
+        )}
+        <Button
+          compact
+          variant="plain"
+          label="Restore purchase"
+          busy={restore.isPending}
+          disabled={purchase.isPending}
+          needsConnection
+          onPress={() => restore.mutate()}
+        />
+      </View>
+    </>
+  );
+}
