@@ -2,7 +2,8 @@ const NON_ANSWER_PHRASES = `
   idk, idc, dunno, i dunno, dont know, i dont know, i do not know, no idea, i have no idea, no clue,
   not sure, im not sure, unsure, who knows, cant decide, cant choose, cant pick, cant think,
   cant think of one, cant think of any, cant think of anything, cant remember, dont have one,
-  dont have any, hard to say, too many, too many to choose, too many to list, depends, it depends,
+  dont have, dont have any, too many to choose from, cant pick one, cant choose one,
+  hard to say, too many, too many to choose, too many to list, depends, it depends,
   na, n a, not applicable, none, nil, null, undefined, nothing, nothing much, nothing special,
   nothing comes to mind, not much, not, no, nope, nah, yes, ok, okay, pass, skip, blank, tbd, tba,
   tbc, whatever, anything, any, ask me, ask me later, later, secret, its a secret, no comment,
@@ -11,7 +12,7 @@ const NON_ANSWER_PHRASES = `
   分かりません, わからん, わかんない, 知らない, 思いつかない, 思いつきません, 不明, 未定, 秘密, ひみつ, 内緒`;
 const NON_ANSWERS = new Set(NON_ANSWER_PHRASES.trim().split(/,\s+/));
 const FILLERS =
-  /\b(?:u+m+|h+m+|er+m*|u+h+|lol|(?:ha){2,}|sorry|really|honestly|yet|tbh|in particular|at the moment|right now|i(?= cant| dont have))\b|^(?:特に|とくに)(?=.)|です$/g;
+  /\b(?:u+m+|h+m+|er+m*|u+h+|lol|(?:ha){2,}|sorry|really|honestly|yet|tbh|(?:a )?favou?rites?|in particular|at the moment|right now|i(?= cant| dont have))\b|^(?:特に|とくに)(?=.)|です$/g;
 
 const PICTURE = /[\p{Extended_Pictographic}\p{Regional_Indicator}]/u;
 const SHRUGS = /🤷(?:\p{Emoji_Modifier})?(?:\u200d[♀♂])?|[🤔❓❔]|\(ツ\)/gu;
@@ -26,6 +27,7 @@ const WRAPPED =
 const LOOSE_ENDS = /^[\s.,;:!?…。、・•–—-]+|[\s.,;:!?…。、・/\\–—-]+$/gu;
 const STOP_BEFORE_CLOSER =
   /[.,;:!?…。、]+(?=["”’')」』]+$|\s*\p{Extended_Pictographic}[^\p{L}\p{N}]*$)/u;
+const UNPAIRED_QUOTE = /^([^"“”„]*)(?<!\d)["“”]([^"“”„]*)$/;
 const CLOSING_SMILEY = /\s*[:;]-?[()]+$|\s[:;]-?[DPp]$/;
 
 // Capitals alone may be a name (ONE OK ROCK); with everyday words they are Caps Lock.
@@ -42,12 +44,13 @@ function clean(text) {
     .replace(/\$?\{+|\[+/g, '(')
     .replace(/\}+|\]+/g, ')')
     .replace(/\(\s*\)/g, '')
+    .replace(UNPAIRED_QUOTE, '$1$2')
     .trim()
     .replace(CLOSING_SMILEY, '')
     .replace(/ +/g, ' ')
-    .replace(/ (?=[.,;:!?]+(?: |$))/g, '')
     .replace(/\.{2,}/g, '…')
-    .replace(/([.,;:!?…。、])(?: ?[.,;:!?…。、])+/g, '$1');
+    .replace(/([.,;:!?…。、])(?: ?[.,;:!?…。、])+/g, '$1')
+    .replace(/ (?=[.,;:!?] )/g, '');
 }
 
 function unwrap(text) {
@@ -76,7 +79,7 @@ function isNonAnswer(text) {
     .replace(FILLERS, '')
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
-  return /^(?:([a-z])\1*)?$/.test(words) || NON_ANSWERS.has(words);
+  return /^(?:([a-zあー])\1*)?$/.test(words) || NON_ANSWERS.has(words);
 }
 
 /**

@@ -13,29 +13,41 @@ const CONSTRUCTIONS = [
   /\bbest\b|\bfinest\b/i,
 ];
 
+const STEM_LENGTH = 5;
+
 const stem = (word) =>
   word
     .replace(/’s$|(?<=..[^s])s$/, '')
     .replace(/(?<=...)(?:ing|ed|ly|e)$/, '')
     .replace(/(.)\1$/, '$1')
-    .replace(/y$/, 'i');
+    .replace(/y$/, 'i')
+    .slice(0, STEM_LENGTH);
 
-/** What a reader would notice if a second sentence had it too. */
+const wordsOf = (text) => text.toLowerCase().match(/[\p{L}\p{N}’]+|\p{Emoji}/gu) ?? [];
+
+const stemsOf = (words) => words.filter((word) => !UNNOTICED.has(word)).map(stem);
+
+export function shareAWord(one, other) {
+  const stems = stemsOf(wordsOf(one));
+  return stemsOf(wordsOf(other)).some((word) => stems.includes(word));
+}
+
+/** A line of a bio, with what a reader would notice if another line had it too. */
 export function listen(text) {
-  const words = text.toLowerCase().match(/[\p{L}\p{N}’]+|\p{Extended_Pictographic}/gu);
+  const words = wordsOf(text);
   return {
     text,
     opener: words[0].replace(/’.*/, ''),
     hasAndClause: text.includes(', and '),
     marks: [
-      ...words.filter((word) => !UNNOTICED.has(word)).map(stem),
+      ...stemsOf(words),
       ...CONSTRUCTIONS.filter((construction) => construction.test(text)),
       words[0] === 'i' ? `^i ${words[1]}` : `^${words[0]}`,
     ],
   };
 }
 
-/** Whether a sentence would repeat a word, an opening or a construction of those before it. */
+/** Whether a line would repeat a word, an opening or a construction of those before it. */
 export function echoes(next, earlier) {
   const last = earlier.at(-1);
   if (!last) return false;

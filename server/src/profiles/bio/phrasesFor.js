@@ -3,7 +3,7 @@ import { HOBBY_PHRASES } from './phrases/hobbies/index.js';
 import { AFTER_WISH, BY_AREA, BY_CUISINE, EITHER_CUISINE } from './phrases/invitations.js';
 import { THEMES } from './phrases/themes.js';
 import { WISHES, WISH_HOOKS } from './phrases/wishes.js';
-import { ATTITUDES, HIGHLIGHTS, HIGHLIGHTS_AFTER_ATTITUDE } from './phrases/work.js';
+import { ATTITUDES, HIGHLIGHTS, HIGHLIGHTS_AFTER_ATTITUDE, WORKING_DAYS } from './phrases/work.js';
 
 const BY_ROLE = {
   contrast: ({ told: [first, second] }) => [CONTRASTS[first][second]],
@@ -15,6 +15,7 @@ const BY_ROLE = {
   aside: ({ told: [hobby] }) => HOBBY_PHRASES[hobby].asides,
   attitude: ({ told: [attitude] }) => ATTITUDES[attitude],
   highlight: ({ after }) => (after === 'attitude' ? HIGHLIGHTS_AFTER_ATTITUDE : HIGHLIGHTS),
+  workingDay: ({ answers }) => WORKING_DAYS[answers.workAttitude],
   wish: () => WISHES,
   invitation: ({ told: [area, cuisine], after }) => [
     ...BY_CUISINE[cuisine],

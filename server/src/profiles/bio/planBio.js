@@ -4,21 +4,19 @@ import { THEMES } from './phrases/themes.js';
 import { shuffled } from './shuffled.js';
 
 const MAX_FACTS = 7;
-
-/** The order of a bio: hook, detail, work, invitation. */
-const ORDER = [
-  ...['contrast', 'theme', 'portrait', 'wishHook'],
-  ...['meanwhile', 'favourite', 'aside'],
-  ...['attitude', 'highlight'],
-  ...['wish', 'invitation', 'choiceOfTables'],
-];
+const HOBBY_KEYS = Object.keys(HOBBY_GROUPS);
 
 /** One thing to say, and the keys of the answers that it tells. */
 const beat = (role, ...facts) => ({ role, facts });
 
-const HOBBY_KEYS = Object.keys(HOBBY_GROUPS);
+/** The question whose hobby the typed favourite belongs to, if there is a favourite to tell. */
+const favouredKey = (answers, typed) =>
+  HOBBY_KEYS.find((key) => typed.favourite && answers[key] === answers.favouriteOf);
 
-/** Every angle that these answers allow, as the beat that would open the bio, in random order. */
+/**
+ * Every angle that these answers allow, as the beat that would open the bio. Those that lead into
+ * something the member typed come first, as they make the most personal bios.
+ */
 export function findAngles(answers, typed, random) {
   const pairsIn = (role, hooks) =>
     HOBBY_KEYS.flatMap((first) =>
@@ -26,59 +24,52 @@ export function findAngles(answers, typed, random) {
         beat(role, first, second),
       ),
     );
-  return shuffled(
-    [
-      ...pairsIn('contrast', CONTRASTS),
-      ...pairsIn('theme', THEMES),
-      ...HOBBY_KEYS.map((key) => beat('portrait', key)),
-      // Twice, or the many hobby angles would crowd it out.
-      ...(typed.wish ? [beat('wishHook', 'wish'), beat('wishHook', 'wish')] : []),
-    ],
-    random,
-  );
+  const angles = [
+    ...pairsIn('contrast', CONTRASTS),
+    ...pairsIn('theme', THEMES),
+    ...HOBBY_KEYS.map((key) => beat('portrait', key)),
+    ...(typed.wish ? [beat('wishHook', 'wish')] : []),
+  ];
+  const favoured = favouredKey(answers, typed);
+  const isPersonal = ({ facts }) =>
+    Boolean(favoured) && (facts.includes(favoured) || facts.includes('wish'));
+  return shuffled(angles, random).sort((a, b) => isPersonal(b) - isPersonal(a));
 }
 
-/** Builds on an opening beat: five to seven facts, as beats in reading order. No wording yet. */
-export function planBio(hook, answers, typed, random) {
-  const chance = (share) => random() < share;
-  const hooked = (key) => hook.facts.includes(key);
-  const followsHook = hook.facts.some((key) => answers[key] === answers.favouriteOf);
-  const tellsFavourite = typed.favourite && (followsHook || chance(0.6));
-  const [hobby, anotherHobby] = shuffled(
-    HOBBY_KEYS.filter(
-      (key) => !hooked(key) && !(tellsFavourite && answers[key] === answers.favouriteOf),
-    ),
+/** A favourite is only ever told straight after its hobby, and a lone hobby gets company. */
+function planDetail(hook, favoured, random) {
+  const favourite = beat('favourite', 'favourite');
+  const [other] = shuffled(
+    HOBBY_KEYS.filter((key) => !hook.facts.includes(key)),
     random,
   );
-
-  const aside = beat(hooked('wish') ? 'meanwhile' : 'aside', hobby);
-  const attitude = beat('attitude', 'workAttitude');
-  const highlight = typed.workHighlight && beat('highlight', 'workHighlight');
-  const wish = typed.wish && !hooked('wish') && beat('wish', 'wish');
-  const hasOneHobbyAtMost = hook.facts.length === 1 && (followsHook || hooked('wish'));
-
-  // In order of need. What the member typed comes before more hobbies: it is theirs alone.
-  const wanted = [
-    hook,
-    tellsFavourite && beat('favourite', 'favourite'),
-    (!tellsFavourite || hasOneHobbyAtMost) && aside,
-    highlight && chance(0.3) ? highlight : attitude,
-    chance(0.1)
-      ? beat('choiceOfTables', 'area', 'cuisineFirst', 'cuisineSecond')
-      : beat('invitation', 'area', 'cuisineFirst'),
-    chance(0.75) && wish,
-    attitude,
-    chance(0.9) && highlight,
-    aside,
-    !tellsFavourite && hook.facts.length === 1 && beat('aside', anotherHobby),
-  ];
-
-  const beats = [];
-  let facts = 0;
-  for (const next of new Set(wanted.filter(Boolean))) {
-    facts += next.facts.length;
-    if (facts > MAX_FACTS) break;
-    beats.push(next);
+  if (hook.facts.includes(favoured)) {
+    return hook.role === 'portrait' ? [favourite, beat('aside', other)] : [favourite];
   }
-  return beats.sort((a, b) => ORDER.indexOf(a.role) - ORDER.indexOf(b.role));
+  const role = hook.role === 'wishHook' ? 'meanwhile' : 'aside';
+  return favoured && random() < 0.75 ? [beat(role, favoured), favourite] : [beat(role, other)];
+}
+
+function planWork(highlight, room, random) {
+  const attitudeBeat = beat('attitude', 'workAttitude');
+  const highlightBeat = beat('highlight', 'workHighlight');
+  if (!highlight || random() < 0.1) return [attitudeBeat];
+  if (room < 2) return [random() < 0.3 ? highlightBeat : attitudeBeat];
+  return highlight.thing && random() < 0.6
+    ? [beat('workingDay', 'workHighlight', 'workAttitude')]
+    : [attitudeBeat, highlightBeat];
+}
+
+/** Builds on an opening beat: five to seven facts, as hook, detail, work, wish and invitation. */
+export function planBio(hook, answers, typed, random) {
+  const table = beat('invitation', 'area', 'cuisineFirst');
+  const roomAfter = (...beats) => MAX_FACTS - beats.flat().flatMap(({ facts }) => facts).length;
+
+  const opening = [hook, ...planDetail(hook, favouredKey(answers, typed), random)];
+  const canWish = typed.wish && hook.role !== 'wishHook' && roomAfter(opening, table) > 1;
+  const wish = canWish && random() < 0.8 ? [beat('wish', 'wish')] : [];
+  const work = planWork(typed.workHighlight, roomAfter(opening, wish, table), random);
+  const offersChoice = roomAfter(opening, work, wish, table) > 0 && random() < 0.5;
+  const invitation = offersChoice ? beat('choiceOfTables', ...table.facts, 'cuisineSecond') : table;
+  return [...opening, ...work, ...wish, invitation];
 }

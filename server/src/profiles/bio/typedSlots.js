@@ -1,5 +1,13 @@
 import { quoteTypedAnswer, tidyTypedAnswer } from '../typedAnswer.js';
-import { DETERMINERS, EVERYDAY_WORDS, NOT_GERUNDS, NOUN_OR_VERB, OPENERS, VERBS } from './words.js';
+import {
+  DETERMINERS,
+  EVERYDAY_WORDS,
+  MINOR_WORDS,
+  NOT_GERUNDS,
+  NOUN_OR_VERB,
+  OPENERS,
+  VERBS,
+} from './words.js';
 
 const FIRST_PERSON = /^i(?:’[a-z]+)?$/;
 const RESOLVE =
@@ -7,34 +15,44 @@ const RESOLVE =
 const VERB_OBJECT = /^\S+ (?:a|an|the|my|in|on|to|with|under|across|around|up)\b/i;
 /** Signs of a clause, a hedge or an aside, none of which can stand in for a noun. */
 const NOT_A_NOUN =
-  /[,(…–—]| - |\b(?:i|we|it’?s|im|is|are|was|were|would|has|but|because|too|not|don’?t|can’?t|maybe|probably|definitely|obviously|please|lol|haha|someday|one day|of course)\b/i;
-const TITLE_CASE =
-  /^[\p{Lu}\d]\S*(?: (?:[\p{Lu}\d&]\S*|of|the|an?|and|in|on|to|for|at|by|with))*$/u;
-const NEEDS_QUOTES = /[.!?;:](?: |$)|[<>=_`*\\|]|(?!\p{sc=Latin})\p{L}/u;
+  /[.,(…–—]| - |\b(?:i|we|it’?s|im|is|are|was|were|would|will|could|should|can|has|makes|feels|sounds|looks|seems|keeps|helps|beats|but|because|too|not|don’?t|can’?t|maybe|probably|definitely|obviously|please|lol|haha|someday|one day|of course)\b/i;
+const NEEDS_QUOTES = /(?<!\b(?:Mt|Mrs?|St|Dr))[.!?;:] |[<>=_`*\\|]|(?!\p{sc=Latin})\p{L}/u;
+/** Japanese that ends as a noun does, not in a verb or a polite ending. */
+const JAPANESE_NOUN = /^[^、。!? ]*(?:[\p{sc=Han}\p{sc=Katakana}ーみり]|こと)$/u;
 
 export const capitalise = (text) => text.replace(/^\p{Ll}(?!\p{Lu})/u, (c) => c.toUpperCase());
 
 const isGerund = (word) => /^[a-z-]*[aeiouy][a-z-]*ing$/.test(word) && !NOT_GERUNDS.has(word);
 
+const isNoun = (word) =>
+  isGerund(word) ||
+  [word, word.replace(/s$/, ''), word.replace(/es$/, '')].some((form) => EVERYDAY_WORDS.has(form));
+
+const startsNoName = (word) => OPENERS.has(word) || DETERMINERS.has(word);
+
+const inTitleCase = (text) =>
+  text.replace(/(?<= )\S+/g, (word) => (MINOR_WORDS.has(word) ? word : capitalise(word)));
+
+const isTitleCase = (text) => /^[\p{Lu}\d]/u.test(text) && text === inTitleCase(text);
+
 /** Undoes the capital that a phone keyboard adds, where the word cannot be part of a name. */
 function midSentence(text, first, kind) {
   if (FIRST_PERSON.test(first)) return capitalise(text);
-  if (kind === 'title' || /^.\p{Lu}/u.test(text)) return text;
-  const startsName = kind === 'name' || /^\S+ \p{Lu}/u.test(text);
-  const isOrdinary = startsName
-    ? DETERMINERS.has(first) || (kind !== 'name' && (isGerund(first) || VERBS.has(first)))
-    : [DETERMINERS, VERBS, NOUN_OR_VERB].some((words) => words.has(first)) || isNoun(first);
-  return isOrdinary || OPENERS.has(first) ? text[0].toLowerCase() + text.slice(1) : text;
+  if (kind === 'title') return text;
+  if (EVERYDAY_WORDS.has(text.toLowerCase())) return text.toLowerCase();
+  if (/^.\p{Lu}/u.test(text)) return text;
+
+  const nextIsCapital = /^\S+ \p{Lu}/u.test(text);
+  const isOrdinary =
+    isGerund(first) ||
+    VERBS.has(first) ||
+    (!nextIsCapital && (isNoun(first) || NOUN_OR_VERB.has(first)));
+  const lowers = startsNoName(first) || (kind === 'thing' && isOrdinary);
+  return lowers ? text[0].toLowerCase() + text.slice(1) : text;
 }
 
-const isNoun = (word) =>
-  isGerund(word) ||
-  EVERYDAY_WORDS.has(word) ||
-  EVERYDAY_WORDS.has(word.replace(/e?s$/, '')) ||
-  EVERYDAY_WORDS.has(word.replace(/s$/, ''));
-
 function isThing(text, first, kind) {
-  if (kind !== 'thing' && TITLE_CASE.test(text) && !OPENERS.has(first)) return true;
+  if (kind !== 'thing' && isTitleCase(text) && !OPENERS.has(first)) return true;
   if (kind === 'title' || NOT_A_NOUN.test(text)) return false;
   return DETERMINERS.has(first) || (kind === 'thing' && isNoun(first));
 }
@@ -51,21 +69,25 @@ function asAction(text, first) {
  * grammar. The others run on inside a sentence, so they are set only when the grammar is plain.
  * `kind` is what the question asked for: a 'title', a 'name' or an everyday 'thing'.
  */
-export function typedSlots(typed, kind = 'thing') {
+export function typedSlots(typed, kind) {
   const tidy = tidyTypedAnswer(typed);
   if (!tidy) return null;
   const quote = quoteTypedAnswer(typed);
+  if (JAPANESE_NOUN.test(tidy)) return { any: quote, quote, thing: quote };
   if (NEEDS_QUOTES.test(tidy)) return { any: quote, quote };
 
   const first = tidy.split(/[ ,]/)[0].toLowerCase();
-  const any = midSentence(tidy, first, kind);
+  const wasShouted = !/\p{Ll}/u.test(typed);
+  const text = wasShouted && kind !== 'thing' ? inTitleCase(tidy) : tidy;
+  const any = midSentence(text, first, kind);
   const action = kind === 'thing' ? asAction(any, first) : undefined;
   return {
     any,
     quote,
     action,
-    thing: !action && isThing(tidy, first, kind) ? any : undefined,
+    thing: !action && isThing(text, first, kind) ? any : undefined,
     moment: /^when(?:ever)? [^,]+$/.test(any) ? any : undefined,
+    statement: FIRST_PERSON.test(first) ? any : undefined,
     resolve: RESOLVE.test(any) ? any : undefined,
   };
 }

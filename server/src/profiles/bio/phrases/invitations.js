@@ -1,8 +1,8 @@
-/** Each cuisine as it is named inside a sentence, for `{food}` and `{otherFood}`. */
+/** Each cuisine as it is named inside a sentence, for `{food}`. */
 export const FOODS = {
-  italian: 'Italian',
+  italian: 'Italian food',
   sushi: 'sushi',
-  izakaya: 'an izakaya',
+  izakaya: 'an izakaya dinner',
   french: 'French food',
   yakiniku: 'yakiniku',
   chinese: 'Chinese food',
@@ -12,18 +12,31 @@ export const FOODS = {
   spanish: 'Spanish food',
 };
 
+/** The same in one word, for `{first}` and `{second}`, where two are offered side by side. */
+export const inOneWord = (cuisine) => FOODS[cuisine].replace(/^an | food$| dinner$/g, '');
+
 export const BY_CUISINE = {
   italian: [
-    'Tell me your side of things over Italian in {area}.',
+    'Pizza in {area} strikes me as a low-risk way to meet.',
+    'We could do a lot worse than a little Italian place in {area}.',
+    'Even a bad date is fine with pasta, so let’s try our luck in {area}.',
+    'Shall we split a pizza in {area} and take it from there?',
+    'Italian in {area} would be a fine place to start.',
+    'Pick an Italian place in {area} and I’ll bring the appetite.',
+    'Your turn, ideally over Italian in {area}.',
     'Italian in {area}, one tiramisu, two spoons?',
     'Let’s get Italian in {area} and both pretend we won’t want dessert.',
-    'I’m prepared to risk spaghetti on a first date, if you know an Italian in {area}.',
+    'I’m prepared to risk spaghetti on a first date in {area} if you are.',
     'The rest is best explained over pasta in {area}.',
     'Meet me for Italian in {area} and the last slice is yours.',
-    'Somewhere in {area} there’s a bowl of pasta with our names on it.',
-    'Come for Italian in {area}, and don’t wear white.',
+    'I suspect we’d get on over a bowl of pasta in {area}.',
+    'Come for Italian in {area}, and maybe don’t wear white.',
   ],
   sushi: [
+    'How about sushi in {area}, with or without the conveyor belt?',
+    'Good sushi in {area} deserves a witness, so come along.',
+    'Say “sushi in {area}” and watch how fast I reply.',
+    'Side by side at a sushi counter in {area} seems a nice way to meet.',
     'Two seats at a sushi counter in {area} would suit me very well.',
     'Sushi in {area}, and we’ll take it one piece at a time?',
     'Let’s have sushi in {area} and see what each of us saves for last.',
@@ -34,6 +47,8 @@ export const BY_CUISINE = {
     'Further details are available over sushi in {area}.',
   ],
   izakaya: [
+    'Somewhere in {area} there’s an izakaya with two stools free.',
+    'Shall we follow the red lanterns to an izakaya in {area}?',
     'Let’s find an izakaya in {area} and order slightly too much.',
     'An izakaya in {area}, and you pick the first three dishes?',
     'The rest can come out plate by plate at an izakaya in {area}.',
@@ -60,7 +75,7 @@ export const BY_CUISINE = {
     'Meet me for yakiniku in {area}, and don’t wear your best coat.',
     'I suggest yakiniku in {area}, where any silence comes with a sizzle.',
     'If you can be trusted with the tongs, there’s yakiniku in {area}.',
-    'Yakiniku in {area} should melt any ice that needs breaking.',
+    'For breaking the ice, I recommend yakiniku in {area}.',
     'I’d happily go home smelling of smoke after yakiniku in {area}.',
   ],
   chinese: [
@@ -137,11 +152,11 @@ export const BY_AREA = {
     'Meet me by the red bricks in Marunouchi and we’ll track down {food}.',
   ],
   omotesando: [
-    'Let’s get mildly lost behind Omotesando and come out near {food}.',
+    'Let’s get mildly lost behind Omotesando on the way to {food}.',
     'Meet me under the trees in Omotesando and we’ll look for {food}.',
   ],
   nakameguro: [
-    'Let’s follow the river in Nakameguro until we come to {food}.',
+    'How about a stroll along the river in Nakameguro, then {food}?',
     'Blossom or no blossom, I’m up for {food} in Nakameguro.',
   ],
   roppongi: [
@@ -167,14 +182,14 @@ export const BY_AREA = {
 };
 
 export const EITHER_CUISINE = [
-  'I’m torn between {food} and {otherFood} in {area}, so you get the deciding vote.',
-  'Plan A is {food} in {area}, and plan B is {otherFood} next door.',
-  'Shall we say {area}, for {food} or {otherFood}?',
-  'Let’s try {food} in {area}, and keep {otherFood} for a second date.',
-  'Our first big decision could be {food} or {otherFood} in {area}.',
-  'I’d suggest {food} in {area}, but could be won round to {otherFood}.',
-  'Meet me in {area} and we’ll toss a coin for {food} or {otherFood}.',
-  'I can be lured to {area} with {food} or, failing that, {otherFood}.',
+  'I’m torn between {first} and {second} in {area}, so you get the deciding vote.',
+  'Plan A is {first} in {area}, and plan B is {second} next door.',
+  'Shall we say {area}, for {first} or {second}?',
+  'Let’s try {first} in {area}, and keep {second} for a second date.',
+  'Our first big decision could be {first} or {second} in {area}.',
+  'I’d suggest {first} in {area}, but could be won round to {second}.',
+  'Meet me in {area} and we’ll toss a coin for {first} or {second}.',
+  'For dinner in {area} my vote is {first}, with {second} a close runner-up.',
 ];
 
 /** These answer the wish in the sentence before. */
@@ -182,7 +197,7 @@ export const AFTER_WISH = [
   'We could work up to that with {food} in {area}.',
   '{Food} in {area} might be easier to arrange first.',
   'First, though, {food} in {area}?',
-  'We can discuss logistics in {area}, ideally somewhere near {food}.',
+  'We can discuss the details over {food} in {area}.',
   'For a first date, {food} in {area} will do nicely.',
   'Until then, I’d be very happy with {food} in {area}.',
   'That can wait until we’ve tried {food} in {area}.',

@@ -2,7 +2,7 @@ export const DAY_OUT = {
   hiking: {
     hooks: [
       'I’ll hike a long way uphill to eat lunch with a view.',
-      'My idea of a rest day involves a mountain, which I realise is a contradiction.',
+      'My idea of a rest day is a hike, which I realise is a contradiction.',
       'I hike, and I still believe people who say the top is just round the corner.',
       'In my opinion, the best seasoning for a rice ball is a three-hour hike.',
     ],
@@ -52,9 +52,9 @@ export const DAY_OUT = {
       'Where I’d happily be locked in with the exhibits: {any}.',
       'The collection I’d send anyone to see: {any}.',
       'Best place to stand and stare? {Any}.',
-      'Favourite museum? {Any}.',
+      'Always worth the entry ticket? {Any}.',
       'If I could be locked in overnight with the exhibits, I’d choose {thing}.',
-      'For an afternoon of just looking, nowhere beats {thing}.',
+      'The one place I’d send anyone to look round is {thing}.',
     ],
   },
   markets: {
@@ -166,8 +166,8 @@ export const DAY_OUT = {
     favouriteIs: 'thing',
     favourites: [
       'My order, should you reach the counter first: {any}.',
-      'Café order, for future reference: {any}.',
-      'My café order? {Any}.',
+      'My usual order, for future reference: {any}.',
+      'My order? {Any}.',
       'What to get me from the counter? {Any}.',
       'If you reach the counter first, mine’s {thing}.',
       'I’ll study the whole menu and then ask for {thing}.',
