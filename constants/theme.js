@@ -1,4 +1,5 @@
 // The design tokens. No other file of the app names a colour; LOOK.md explains the choices.
+import { Platform } from 'react-native';
 
 const bothSchemes = {
   petal: '#8B5CF6',
@@ -61,7 +62,8 @@ export const palettes = {
 export const gradients = {
   header: ['#7C2B86', '#5D5FEF'],
   paywall: ['#1F1147', '#2D1B69'],
-  photoShade: ['rgba(20, 10, 46, 0)', 'rgba(20, 10, 46, 0.66)', 'rgba(20, 10, 46, 0.88)'],
+  questionCard: ['#7C2B86', '#2D1B69'],
+  photoShade: [0, 0.14, 0.5, 0.68, 0.78, 0.84].map((alpha) => `rgba(20, 10, 46, ${alpha})`),
 };
 
 export const shadows = {
@@ -70,11 +72,14 @@ export const shadows = {
   glow: '0 8px 20px rgba(139, 92, 246, 0.32)',
 };
 
+// Poppins has no Japanese. Phones fall back to their own sans serif; browsers must be told to.
+const face = (name) => Platform.select({ web: `${name}, system-ui, sans-serif`, default: name });
+
 export const fonts = {
-  regular: 'Poppins_400Regular',
-  medium: 'Poppins_500Medium',
-  semibold: 'Poppins_600SemiBold',
-  bold: 'Poppins_700Bold',
+  regular: face('Poppins_400Regular'),
+  medium: face('Poppins_500Medium'),
+  semibold: face('Poppins_600SemiBold'),
+  bold: face('Poppins_700Bold'),
 };
 
 export const typography = {

@@ -6,6 +6,7 @@ import { SIGNED_OUT } from '@/constants/steps';
 import { accountApi } from '@/src/api/account';
 import { authorise } from '@/src/api/client';
 import { queryKeys } from '@/src/api/queryKeys';
+import { draftStore } from '@/src/services/draftStore';
 import { tokenStore } from '@/src/services/tokenStore';
 
 const SESSION = 'sumire.token';
@@ -21,7 +22,7 @@ function createActions(queryClient, setToken) {
     authorise(null);
     setToken(null);
     queryClient.clear();
-    await Promise.all([tokenStore.remove(SESSION), Image.clearDiskCache()]);
+    await Promise.all([tokenStore.remove(SESSION), draftStore.clear(), Image.clearDiskCache()]);
   }
 
   async function resume() {

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 
 import { stackOptions } from '@/components/navigation/stackOptions';
+import NoticeBanners from '@/components/notices/NoticeBanners';
 import MatchSheet from '@/components/today/MatchSheet';
 import { useTimeZoneSync } from '@/hooks/useTimeZoneSync';
 
@@ -10,6 +11,7 @@ export default function MemberLayout() {
     <>
       <Stack screenOptions={stackOptions} />
       <MatchSheet />
+      <NoticeBanners />
     </>
   );
 }

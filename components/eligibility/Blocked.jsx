@@ -1,6 +1,6 @@
 import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
 
-import { Button, EmptyState, Note, Screen, Waves } from '@/components/ui';
+import { Button, EmptyState, Screen, Text, Waves } from '@/components/ui';
 
 const EXPLANATIONS = {
   under_age: {
@@ -26,7 +26,9 @@ export default function Blocked() {
       backdrop={<Waves />}
       footer={
         <>
-          <Note icon="lock-closed">No account was created, and you have been signed out.</Note>
+          <Text variant="caption" color="secondary" centered>
+            No account was created, and you have been signed out.
+          </Text>
           <Button
             label="Back to the start"
             variant="secondary"

@@ -64,7 +64,13 @@ export default function Deck({ picks, refreshAt, eyebrow, compact, onOpen }) {
             onSwipe={(action) => decide(pick, action)}
           >
             {(inert) => (
-              <PickCard pick={pick} refreshAt={refreshAt} inert={inert} onOpen={onOpen} />
+              <PickCard
+                pick={pick}
+                refreshAt={refreshAt}
+                compact={compact}
+                inert={inert}
+                onOpen={onOpen}
+              />
             )}
           </SwipeCard>
         ))}
@@ -74,6 +80,6 @@ export default function Deck({ picks, refreshAt, eyebrow, compact, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space.md, paddingTop: 0, paddingBottom: space.sm },
+  content: { gap: space.md, paddingTop: space.xs, paddingBottom: space.sm },
   cards: { flexGrow: 1 },
 });

@@ -11,6 +11,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import TimeLeftBadge from './TimeLeftBadge';
 
 const FEWEST_HOBBIES = 3;
+const MOST_WHEN_COMPACT = 2;
 
 /** Every shared hobby, topped up with others so that the row is never bare. */
 function hobbiesToShow(hobbies) {
@@ -20,7 +21,7 @@ function hobbiesToShow(hobbies) {
 }
 
 /** An `inert` card is only looked at: it is underneath, leaving, or being dragged. */
-function PickCard({ pick, refreshAt, inert, onOpen }) {
+function PickCard({ pick, refreshAt, compact, inert, onOpen }) {
   const { colors } = useTheme();
   const { profile, reason } = pick;
   const open = () => onOpen(pick);
@@ -31,14 +32,16 @@ function PickCard({ pick, refreshAt, inert, onOpen }) {
         <ProfileHeadline profile={profile} lines={1} />
       </PhotoPager>
       <TimeLeftBadge until={refreshAt} tone="onPhoto" style={styles.timeLeft} />
-      <View style={styles.why}>
+      <View style={[styles.why, compact && styles.compactWhy, { borderColor: colors.hairline }]}>
         <Row>
-          <Text variant="small" style={styles.reason}>
+          <Text variant={compact ? 'caption' : 'small'} style={styles.reason}>
             {reason}
           </Text>
           <Icon name="chevron-forward-circle" size={26} color="accent" />
         </Row>
-        <TraitList traits={hobbiesToShow(profile.hobbies)} />
+        <TraitList
+          traits={hobbiesToShow(profile.hobbies).slice(0, compact ? MOST_WHEN_COMPACT : undefined)}
+        />
         <Touchable
           aria-label={`See ${profile.nickname}’s profile`}
           inert={inert}
@@ -58,9 +61,18 @@ export default memo(PickCard);
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, borderRadius: radius.sheet, overflow: 'hidden' },
-  photos: { flexGrow: 1, minHeight: 220 },
+  photos: { flexGrow: 1, minHeight: 200 },
   timeLeft: { position: 'absolute', top: space.md, left: space.md, pointerEvents: 'none' },
-  why: { gap: 10, paddingHorizontal: space.lg, paddingVertical: 14 },
+  why: {
+    gap: 10,
+    paddingHorizontal: space.lg,
+    paddingVertical: 14,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderBottomLeftRadius: radius.sheet,
+    borderBottomRightRadius: radius.sheet,
+  },
+  compactWhy: { gap: 6, paddingHorizontal: space.md, paddingVertical: 10 },
   reason: { flex: 1, fontFamily: fonts.medium },
   pressed: { flex: 1, opacity: 0.12 },
 });

@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   leaving: { zIndex: 3 },
-  top: { zIndex: 2, flexGrow: 1, boxShadow: shadows.raised },
+  top: { zIndex: 2, flexGrow: 1, boxShadow: shadows.card },
   next: { zIndex: 1 },
   waiting: { zIndex: 0, margin: 2 },
 });

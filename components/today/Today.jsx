@@ -32,7 +32,7 @@ export default function Today() {
           ) : (
             <EmptyState
               title="Nobody new today"
-              message="There’s no one new for you just now, and we’d rather wait than repeat ourselves."
+              message="Everyone is screened before they join, so some days are quiet. We’ll look again in the morning."
             >
               <NextRefresh refreshAt={refreshAt} />
             </EmptyState>

@@ -37,7 +37,8 @@ export default function Sheet({ visible, onClose, title, hideTitle, children }) 
     >
       <GestureHandlerRootView style={styles.fill}>
         <Scrim onPress={onClose} />
-        <View style={styles.column}>
+        {/* Focus lands here. Inside a sheet that is still rising, it would scroll the page. */}
+        <View tabIndex={-1} style={styles.column}>
           <BottomSheet
             accessible={false}
             accessibilityRole={null}
@@ -81,6 +82,8 @@ const styles = StyleSheet.create({
     maxWidth: sizes.column,
     alignSelf: 'center',
     pointerEvents: 'box-none',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
   },
   background: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   handle: { alignSelf: 'center', width: 36, height: 4, marginTop: 10, borderRadius: radius.pill },

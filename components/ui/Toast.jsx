@@ -41,12 +41,12 @@ export default function Toast({ toast, onDismiss }) {
             <Text variant="small" color={title ? 'secondary' : 'text'}>
               {message}
             </Text>
+            {actionLabel && (
+              <Text variant="label" color="accent">
+                {actionLabel}
+              </Text>
+            )}
           </View>
-          {actionLabel && (
-            <Text variant="label" color="accent">
-              {actionLabel}
-            </Text>
-          )}
         </Card>
       </Animated.View>
     </View>
@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
     padding: space.md,
     boxShadow: shadows.raised,
   },
-  words: { flex: 1 },
+  words: { flex: 1, gap: 2 },
 });

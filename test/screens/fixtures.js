@@ -48,6 +48,13 @@ export const buildMatch = (nickname = 'Hana', overrides) => ({
   seen: true,
   needsAttention: false,
   partner: buildProfile(nickname),
+  partnerAvailable: true,
+  partnerPaid: false,
+  cardTurn: 'start',
+  unreadCount: 0,
+  proposal: null,
+  bookingAvailable: true,
+  can: { sendCard: true, chat: false, propose: false },
   ...overrides,
 });
 

@@ -40,6 +40,7 @@ export async function renderApp({
     'GET /me': buildMe(step),
     'GET /matches': { matches: [] },
     'GET /picks/today': buildPicks(),
+    'GET /notices': { notices: [] },
     ...routes,
   });
   server.reachable = reachable;

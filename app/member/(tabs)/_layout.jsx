@@ -14,7 +14,7 @@ export default function TabsLayout() {
       screenLayout={({ children }) => <AboveTabBar>{children}</AboveTabBar>}
       tabBar={(props) => <TabBar {...props} />}
     >
-      <Tabs.Screen name="today" options={{ title: 'Today', icon: 'flower' }} />
+      <Tabs.Screen name="today" options={{ title: 'Today', icon: 'sunny' }} />
       <Tabs.Screen
         name="matches"
         options={{ title: 'Matches', icon: 'heart', tabBarBadge: waiting }}

@@ -5,6 +5,8 @@ import { DEV_WEB_DIR } from './exportDevApp.js';
 export { expect } from '@playwright/test';
 
 const TOKEN_KEY = 'sumire.token';
+// Or the one-time question would cover the first screen of every journey.
+const ASKED_ABOUT_NOTIFICATIONS = { name: 'sumire.push-asked', value: 'true' };
 
 export const test = base.extend({
   /** Options for `startTestServer`, set with `test.use`. */
@@ -24,7 +26,8 @@ export const test = base.extend({
   /** `open(person, path, options)` opens the app signed in as that person, or as nobody. */
   async open({ sumire, browsers }, provide) {
     await provide(async (person, path = '/', options = {}) => {
-      const localStorage = person ? [{ name: TOKEN_KEY, value: person.token }] : [];
+      const localStorage = [ASKED_ABOUT_NOTIFICATIONS];
+      if (person) localStorage.push({ name: TOKEN_KEY, value: person.token });
       const page = await browsers.newPage({
         baseURL: sumire.url,
         storageState: { cookies: [], origins: [{ origin: sumire.url, localStorage }] },
