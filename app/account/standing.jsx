@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui';
-
-export default function StandingRoute() {
-  return <Screen title="Standing" />;
-}
+export { default } from '@/components/settings/Standing';
