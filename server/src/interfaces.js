@@ -10,7 +10,6 @@ import { membershipRoutes } from './membership/routes.js';
 import { moderationRoutes } from './moderation/routes.js';
 import { pushNotice } from './notices/notify.js';
 import { noticeRoutes } from './notices/routes.js';
-import { pickTasks } from './picks/dailyRun.js';
 import { pickRoutes } from './picks/routes.js';
 import { removeFiles } from './platform/files.js';
 import { profileRoutes } from './profiles/routes.js';
@@ -59,7 +58,6 @@ export const tasks = {
   askForTable,
   chaseBookings,
   releaseTable,
-  ...pickTasks,
 };
 
 export const crontab = '* * * * * runDueWork ?max=1';

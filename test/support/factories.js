@@ -3,6 +3,7 @@ import { addMember } from '../../dev/population/addMember.js';
 import { drawPortrait } from '../../dev/population/portraits.js';
 import { makeReviewer } from '../../server/src/accounts/reviewers.js';
 import { issueTicket, startSession } from '../../server/src/accounts/sessions.js';
+import { createUser } from '../../server/src/accounts/users.js';
 import { createMatch } from '../../server/src/matches/createMatch.js';
 import { grantPaidPeriod } from '../../server/src/membership/membership.js';
 import { createClient, upload } from './client.js';
@@ -23,6 +24,7 @@ export const ANSWERS = {
   wish: 'Sea kayaking',
 };
 
+export const BIRTH_DATE = '1996-04-12';
 const NICKNAMES = { woman: 'Aoi', man: 'Ren' };
 const OTHER_GENDER = { woman: 'man', man: 'woman' };
 
@@ -56,7 +58,7 @@ export function createFactories(currentCtx, url) {
     const shots = Array.from({ length: photoCount }, (_, n) => portrait(gender, nickname, n));
     const user = await addMember(currentCtx(), {
       email: newEmail(),
-      birthDate: '1996-04-12',
+      birthDate: BIRTH_DATE,
       answers: { ...ANSWERS, gender, seekingGender, nickname, ...answers },
       photos: await Promise.all(shots),
       ...account,
@@ -93,6 +95,16 @@ export function createFactories(currentCtx, url) {
     applicant,
     match,
     couple,
+    /** Someone who has passed Eligibility and answered nothing yet. */
+    starter: async () =>
+      signedIn(
+        await createUser(currentCtx(), {
+          email: newEmail(),
+          birthDate: BIRTH_DATE,
+          relationshipStatus: 'single',
+          timeZone: 'Asia/Tokyo',
+        }),
+      ),
     reviewer: async () => signedIn(await makeReviewer(currentCtx(), newEmail())),
     newcomer: async (email = newEmail()) => ({
       email,

@@ -1,5 +1,5 @@
-import { announce, involving, withMatchLocked } from '../matches/matches.js';
-import { isLive } from '../policies/matchState.js';
+import { announce, withMatchLocked } from '../matches/matches.js';
+import { involving, isLive } from '../policies/matchState.js';
 import { cardsIn, drawQuestions } from './cards.js';
 
 const REMOVED_QUESTION = 'This question was removed.';

@@ -34,8 +34,10 @@ export const dateRoutes = [
     method: 'GET',
     path: '/dates/options',
     access: 'member',
-    handle: ({ clock }) => ({
-      areas: Object.entries(AREAS).map(([key, label]) => ({ key, label })),
+    handle: ({ clock, restaurants }) => ({
+      areas: [...restaurants.byArea]
+        .filter(([, places]) => places.length > 0)
+        .map(([key, [{ timeZone }]]) => ({ key, label: AREAS[key], timeZone })),
       ...proposalWindow(clock.now()),
     }),
   },

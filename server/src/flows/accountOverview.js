@@ -25,6 +25,7 @@ export async function accountOverview(ctx, user) {
       status: user.status,
       email: user.email,
       timeZone: user.timeZone,
+      eraseAt: user.eraseAt,
     },
     membership:
       user?.role === 'member'

@@ -1,9 +1,9 @@
 import { Op } from 'sequelize';
 import { cancelComingDate } from '../dates/proposals.js';
 import { lockPair } from '../matches/createMatch.js';
-import { announce, findLiveMatch, involving, withMatchLocked } from '../matches/matches.js';
+import { announce, findLiveMatch, withMatchLocked } from '../matches/matches.js';
 import { retractNotices } from '../notices/notify.js';
-import { isLive, LIVE_STATES, pairOf, partnerOf } from '../policies/matchState.js';
+import { involving, isLive, LIVE_STATES, pairOf, partnerOf } from '../policies/matchState.js';
 
 /** Call with the match locked. `endedBy` is the member who chose it, if one did. */
 async function endMatch(ctx, match, state, endedBy) {

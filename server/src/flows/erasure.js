@@ -1,8 +1,8 @@
 import { Op } from 'sequelize';
 import { endSessions } from '../accounts/sessions.js';
-import { involving } from '../matches/matches.js';
 import { erasePickHistory } from '../picks/departures.js';
 import { lockUser } from '../policies/access.js';
+import { involving } from '../policies/matchState.js';
 import { photoFolder } from '../profiles/photos.js';
 import { idImageFolder } from '../screening/applications.js';
 

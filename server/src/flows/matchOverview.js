@@ -4,10 +4,9 @@ import { unreadCounts } from '../chat/messages.js';
 import { presentProposal } from '../dates/presenters.js';
 import { latestProposals } from '../dates/proposals.js';
 import { isComing } from '../dates/proposalState.js';
-import { involving } from '../matches/matches.js';
 import { paidAmong } from '../membership/membership.js';
 import { DAY, earlier } from '../platform/time.js';
-import { partnerOf } from '../policies/matchState.js';
+import { involving, partnerOf } from '../policies/matchState.js';
 import { loadMembers } from '../profiles/members.js';
 import { presentProfile } from '../profiles/presenters.js';
 

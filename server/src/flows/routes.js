@@ -1,5 +1,6 @@
-import { findLiveMatch, liveMatchesOf, markSeen } from '../matches/matches.js';
+import { findLiveMatch, markSeen } from '../matches/matches.js';
 import { idParams } from '../platform/validation.js';
+import { liveMatchesOf } from '../policies/matchState.js';
 import { accountOverview } from './accountOverview.js';
 import { unmatch } from './endingMatches.js';
 import { matchOverviews, recentlyEndedMatches } from './matchOverview.js';

@@ -1,11 +1,11 @@
 import { endSessions } from '../accounts/sessions.js';
 import { isErased } from '../accounts/users.js';
-import { announce, liveMatchesOf } from '../matches/matches.js';
 import { refreshPicksShowing } from '../picks/departures.js';
 import { conflict } from '../platform/errors.js';
 import { CLOSE } from '../platform/hub.js';
 import { DAY, later } from '../platform/time.js';
 import { lockUser } from '../policies/access.js';
+import { refreshMatchesOf } from '../policies/matchState.js';
 import { openApplication, withdrawApplication } from '../screening/applications.js';
 import { closeMatchesOf, pauseMatchesOf } from './endingMatches.js';
 
@@ -43,8 +43,7 @@ async function statusOnceCleared({ db }, user) {
 
 export async function reinstate(ctx, user) {
   await user.update({ sanction: null, status: await statusOnceCleared(ctx, user) });
-  for (const match of await liveMatchesOf(ctx, user.id))
-    await announce(ctx, match, 'match:updated');
+  await refreshMatchesOf(ctx, user.id);
 }
 
 /** Leaves any subscription as it is: only the store can cancel a renewal. */

@@ -2,21 +2,10 @@ import { Op } from 'sequelize';
 import { notify, retractNotices } from '../notices/notify.js';
 import { conflict, gone, notFound } from '../platform/errors.js';
 import { HOUR, later, latest } from '../platform/time.js';
-import { isLive, LIVE_STATES, membersOf } from '../policies/matchState.js';
+import { isLive, membersOf } from '../policies/matchState.js';
 
 const EXPIRY_WARNING = 6 * HOUR;
 const TIME_TO_PICK_AGAIN = 12 * HOUR;
-
-export const involving = (userId) => ({ [Op.or]: [{ userA: userId }, { userB: userId }] });
-
-export async function liveMatchesOf({ db, clock }, userId) {
-  const matches = await db.Match.findAll({
-    where: { ...involving(userId), state: LIVE_STATES },
-    order: [['createdAt', 'DESC'], 'id'],
-    raw: true,
-  });
-  return matches.filter((match) => isLive(match, clock.now()));
-}
 
 /** To an outsider a match does not exist. How it ended is told to neither member. */
 export async function findLiveMatch({ db, clock }, userId, matchId, options) {

@@ -2,6 +2,7 @@ import { Op } from 'sequelize';
 import { conflict, forbidden, unavailable } from '../platform/errors.js';
 import { DAY, later, latest, MINUTE, SECOND, withinTime } from '../platform/time.js';
 import { lockUser } from '../policies/access.js';
+import { refreshMatchesOf } from '../policies/matchState.js';
 
 /**
  * @typedef {object} Billing
@@ -21,6 +22,7 @@ function changeMembership(ctx, userId, changesFor) {
     const [membership] = await ctx.db.Membership.findOrBuild({ where: { userId } });
     await membership.set(changesFor(membership)).save();
     await ctx.hub.publish([userId], 'account:updated');
+    await refreshMatchesOf(ctx, userId);
     return membership;
   });
 }

@@ -1,12 +1,13 @@
 import { removeCardAnswers, removeQuotes } from '../cards/removal.js';
 import { removeMessage } from '../chat/messages.js';
-import { announce, liveMatchesOf } from '../matches/matches.js';
 import { notify } from '../notices/notify.js';
 import { refreshPicksShowing } from '../picks/departures.js';
 import { notFound } from '../platform/errors.js';
+import { refreshMatchesOf } from '../policies/matchState.js';
 import { generateBio, loadAnswers } from '../profiles/answers.js';
 import { photoFile } from '../profiles/photos.js';
 import { tidyTypedAnswer } from '../profiles/typedAnswer.js';
+import { TYPED_KEYS } from './evidence.js';
 
 const NEUTRAL_NICKNAME = 'Member';
 
@@ -15,6 +16,19 @@ const letters = (text) =>
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[\s\p{P}]/gu, '');
+
+function quotes(bio, typedAnswer) {
+  const answer = tidyTypedAnswer(typedAnswer);
+  return answer !== null && letters(bio).includes(letters(answer));
+}
+
+/** Returns the answers that remain. */
+async function dropTypedAnswers(ctx, userId, keys) {
+  await ctx.db.SignupAnswer.destroy({ where: { userId, questionKey: keys } });
+  for (const key of keys) await removeQuotes(ctx, userId, key);
+  const [answers] = await loadAnswers(ctx, [userId]);
+  return answers;
+}
 
 function found(content) {
   if (!content) throw notFound('content in this report');
@@ -30,7 +44,7 @@ async function changeProfile(ctx, userId, change) {
 
   await ctx.hub.publish([userId], 'account:updated');
   await refreshPicksShowing(ctx, userId);
-  for (const match of await liveMatchesOf(ctx, userId)) await announce(ctx, match, 'match:updated');
+  await refreshMatchesOf(ctx, userId);
 }
 
 // Only what the report shows, and only what its target wrote, can be removed. Profile text goes
@@ -46,20 +60,22 @@ const REMOVERS = {
     return removeCardAnswers(ctx, { id, matchId });
   },
 
-  bio: (ctx, { targetId }) => changeProfile(ctx, targetId, generateBio),
+  // The typed answers that it quotes go too, or the next generated bio would bring them back.
+  bio: (ctx, { targetId }) =>
+    changeProfile(ctx, targetId, async (profile, answers) => {
+      const quoted = TYPED_KEYS.filter((key) => quotes(profile.bio, answers[key]));
+      generateBio(profile, await dropTypedAnswers(ctx, targetId, quoted));
+    }),
 
   nickname: (ctx, { targetId }) =>
     changeProfile(ctx, targetId, (profile) => profile.set({ nickname: NEUTRAL_NICKNAME })),
 
-  typed_answer(ctx, { evidence, targetId }, questionKey) {
-    const { text } = found(evidence.typedAnswers.find(({ key }) => key === questionKey));
-    return changeProfile(ctx, targetId, async (profile, { [questionKey]: current, ...others }) => {
-      await ctx.db.SignupAnswer.destroy({ where: { userId: targetId, questionKey } });
-      const isQuoted = [text, current]
-        .map((answer) => tidyTypedAnswer(answer))
-        .some((answer) => answer && letters(profile.bio).includes(letters(answer)));
+  typed_answer(ctx, { evidence, targetId }, key) {
+    const { text } = found(evidence.typedAnswers.find((answer) => answer.key === key));
+    return changeProfile(ctx, targetId, async (profile, answers) => {
+      const isQuoted = quotes(profile.bio, text) || quotes(profile.bio, answers[key]);
+      const others = await dropTypedAnswers(ctx, targetId, [key]);
       if (isQuoted || !profile.bioEdited) generateBio(profile, others);
-      await removeQuotes(ctx, targetId, questionKey);
     });
   },
 

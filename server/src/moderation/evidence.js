@@ -6,7 +6,7 @@ import { presentProfile } from '../profiles/presenters.js';
 import { QUESTIONS } from '../profiles/questions.js';
 
 const MESSAGES_KEPT = 500;
-const TYPED_KEYS = QUESTIONS.filter(({ kind }) => kind === 'text').map(({ key }) => key);
+export const TYPED_KEYS = QUESTIONS.filter(({ kind }) => kind === 'text').map(({ key }) => key);
 
 export const evidencePhotoFile = (reportId, photoId) => `reports/${reportId}/${photoId}.jpg`;
 

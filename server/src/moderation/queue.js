@@ -24,7 +24,8 @@ const summaries = ({ db }, { filter, order }, bind, offset = 0) =>
 
 export async function reportQueue(ctx, { view, offset }) {
   const reports = await summaries(ctx, VIEWS[view], {}, offset);
-  return { reports: reports.slice(0, PAGE_SIZE), hasMore: reports.length > PAGE_SIZE };
+  const openCount = await ctx.db.Report.count({ where: { state: 'open' } });
+  return { reports: reports.slice(0, PAGE_SIZE), hasMore: reports.length > PAGE_SIZE, openCount };
 }
 
 export async function reportDetail(ctx, id) {

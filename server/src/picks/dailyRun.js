@@ -10,8 +10,6 @@ const ABSENT_AFTER = 7 * DAY;
 // A long run is joined by the next minute's, and no more: the other job slots stay free.
 const RUNS_PER_PROCESS = 2;
 
-export const pickTasks = {};
-
 function sortOut(schedules, now) {
   const sorted = { ready: [], early: [], absent: [] };
   for (const schedule of schedules) {
