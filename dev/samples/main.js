@@ -1,6 +1,7 @@
-import { QUESTIONS } from '../../server/src/profiles/questions.js';
+import { sharedText } from '../../server/src/platform/text.js';
+import { QUESTIONS, TYPED_MAX_LENGTH } from '../../server/src/profiles/questions.js';
+import { readOptions } from '../commandLine.js';
 import { cardsFromPicks } from '../population/cardsFromPicks.js';
-import { USAGE, readOptions } from './options.js';
 import { sampleMembers } from './sampleMembers.js';
 
 const MARGIN = ' '.repeat(8);
@@ -34,21 +35,29 @@ function asText({ answers, bio }, [firstCard], number) {
 const asJson = ({ answers, bio }, cards) =>
   JSON.stringify({ answers, bio, cards: cards.map((card) => card.map(({ text }) => text)) });
 
-function printSamples(options) {
-  const members = sampleMembers(options);
-  const format = options.json ? asJson : asText;
-  cardsFromPicks(members, options.seed).forEach(({ cards }, index) => {
-    console.log(format(members[index], cards, index + 1));
-  });
-}
+const {
+  json,
+  'same-answers': sameAnswers,
+  ...options
+} = readOptions({
+  count: 10,
+  seed: '1',
+  text: undefined,
+  'same-answers': false,
+  json: false,
+});
 
-let options;
-try {
-  options = readOptions(process.argv.slice(2));
-} catch (error) {
-  console.error(`${error.message}\n\n${USAGE}`);
+// Text that sign-up would refuse makes no true sample.
+const { error } = sharedText('--text', TYPED_MAX_LENGTH, { mayBeEmpty: true }).safeParse(
+  options.text ?? '',
+);
+if (error) {
+  console.error(error.issues[0].message);
   process.exit(2);
 }
 
-if (options.help) console.log(USAGE);
-else printSamples(options);
+const members = sampleMembers({ ...options, sameAnswers });
+const format = json ? asJson : asText;
+cardsFromPicks(members, options.seed).forEach(({ cards }, index) => {
+  console.log(format(members[index], cards, index + 1));
+});

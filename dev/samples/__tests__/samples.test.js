@@ -40,9 +40,9 @@ test('--text and --same-answers hold answers equal', () => {
 
 test('a bad option is named, and nothing is printed', () => {
   const refusals = [
-    [['--count', '0'], /--count must be a whole number/],
+    [['--count', '0'], /--count takes a whole number/],
     [['--colour'], /Unknown option '--colour'/],
-    [['--text', 'x'.repeat(61)], /up to 60 characters, and this has 61/],
+    [['--text', 'x'.repeat(61)], /--text can be up to 60 characters/],
     [['--text', 'aki@example.com'], /contact details/],
   ];
   for (const [args, message] of refusals) {

@@ -23,7 +23,7 @@ const BLOCKED = {
     555-123-4567 | O9O-1234-5678 | zero nine zero one two three four five six seven eight
     0️⃣9️⃣0️⃣1️⃣2️⃣3️⃣4️⃣5️⃣6️⃣7️⃣8️⃣ | ⓪⑨⓪①②③④⑤⑥⑦⑧ | 090🌸1234🌸5678 | ¥09012345678
     after 19:30 090-1234-5678 | 2027-02-14 09012345678 | table 12 090 1234 5678 24 hours
-    0.9.0.1.2.3.4.5.6.7.8 | 090#1234#5678 | 1.09012345678`),
+    0.9.0.1.2.3.4.5.6.7.8 | 090#1234#5678 | 1.09012345678 | 090-----1234-----5678`),
   link: lines(`
     example.com/me | example.app | https://example.org | www.example.com | EXAMPLE.COM
     Example.Com | example.co.jp | example.io is mine | aki.photography | aki.blog has more

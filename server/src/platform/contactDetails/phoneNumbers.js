@@ -72,7 +72,8 @@ export function findPhoneNumber(text) {
     .replace(DIGIT_WORD, (word) => DIGIT_WORDS.indexOf(word.toLowerCase()))
     .replace(KANJI_DIGIT, (kanji) => ` ${KANJI_DIGITS.indexOf(kanji)} `)
     .replace(LETTER_FOR_ZERO, '0')
-    .replace(EVERYDAY_FIGURES, 'figure');
+    .replace(EVERYDAY_FIGURES, 'figure')
+    .replace(/(\D)\1+/g, '$1');
   for (const [run] of figures.matchAll(DIGIT_RUN)) {
     const found = findInRun(run);
     if (found) return { kind: 'phone', text: found };

@@ -19,6 +19,7 @@ test('an answer is tidied for quoting', () => {
     '{{wish}}': 'wish',
     'a {big} dog': 'a (big) dog',
     'surfing :)': 'surfing',
+    'tea ! ☕': 'tea ☕',
     'Coffee! ☕': 'Coffee ☕',
     'sur\u200bfing\u202e': 'surfing',
   };

@@ -12,6 +12,7 @@ import {
 const FIRST_PERSON = /^i(?:’[a-z]+)?$/;
 const RESOLVE =
   /^I(?:’d| would|’ve| have)? (?:really |always )*(?:love|like|want|wanted|hope) to [^,]+$/i;
+const RESOLVE_WITHOUT_I = /^(?:want|hope|would (?:love|like)) to [^,]+$/i;
 const VERB_OBJECT = /^\S+ (?:a|an|the|my|in|on|to|with|under|across|around|up)\b/i;
 /** Signs of a clause, a hedge or an aside, none of which can stand in for a noun. */
 const NOT_A_NOUN =
@@ -20,15 +21,15 @@ const NEEDS_QUOTES = /(?<!\b(?:Mt|Mrs?|St|Dr))[.!?;:] |[<>=_`*\\|]|(?!\p{sc=Lati
 /** Japanese that ends as a noun does, not in a verb or a polite ending. */
 const JAPANESE_NOUN = /^[^、。!? ]*(?:[\p{sc=Han}\p{sc=Katakana}ーみり]|こと)$/u;
 
-export const capitalise = (text) => text.replace(/^\p{Ll}(?!\p{Lu})/u, (c) => c.toUpperCase());
+export const capitalise = (text) => text.replace(/^\p{Ll}(?!\S*\p{Lu})/u, (c) => c.toUpperCase());
+
+const uncapitalise = (text) => text[0].toLowerCase() + text.slice(1);
 
 const isGerund = (word) => /^[a-z-]*[aeiouy][a-z-]*ing$/.test(word) && !NOT_GERUNDS.has(word);
 
 const isNoun = (word) =>
   isGerund(word) ||
   [word, word.replace(/s$/, ''), word.replace(/es$/, '')].some((form) => EVERYDAY_WORDS.has(form));
-
-const startsNoName = (word) => OPENERS.has(word) || DETERMINERS.has(word);
 
 const inTitleCase = (text) =>
   text.replace(/(?<= )\S+/g, (word) => (MINOR_WORDS.has(word) ? word : capitalise(word)));
@@ -42,13 +43,16 @@ function midSentence(text, first, kind) {
   if (EVERYDAY_WORDS.has(text.toLowerCase())) return text.toLowerCase();
   if (/^.\p{Lu}/u.test(text)) return text;
 
-  const nextIsCapital = /^\S+ \p{Lu}/u.test(text);
+  const nextIsCapital = /^\S+ (?!I\b)\p{Lu}/u.test(text);
   const isOrdinary =
     isGerund(first) ||
     VERBS.has(first) ||
     (!nextIsCapital && (isNoun(first) || NOUN_OR_VERB.has(first)));
-  const lowers = startsNoName(first) || (kind === 'thing' && isOrdinary);
-  return lowers ? text[0].toLowerCase() + text.slice(1) : text;
+  const lowers =
+    DETERMINERS.has(first) ||
+    (OPENERS.has(first) && !nextIsCapital) ||
+    (kind === 'thing' && isOrdinary);
+  return lowers ? uncapitalise(text) : text;
 }
 
 function isThing(text, first, kind) {
@@ -62,6 +66,11 @@ function asAction(text, first) {
   if (first === 'to') return text.match(/^to (.+)/)?.[1];
   const isVerb = VERBS.has(first) || (NOUN_OR_VERB.has(first) && VERB_OBJECT.test(text));
   return isVerb ? text : undefined;
+}
+
+function asResolve(text) {
+  if (RESOLVE_WITHOUT_I.test(text)) return `I ${uncapitalise(text)}`;
+  return RESOLVE.test(text) ? text : undefined;
 }
 
 /**
@@ -88,6 +97,6 @@ export function typedSlots(typed, kind) {
     thing: !action && isThing(text, first, kind) ? any : undefined,
     moment: /^when(?:ever)? [^,]+$/.test(any) ? any : undefined,
     statement: FIRST_PERSON.test(first) ? any : undefined,
-    resolve: RESOLVE.test(any) ? any : undefined,
+    resolve: asResolve(any),
   };
 }

@@ -11,7 +11,7 @@ export const MINOR_WORDS = words('a an the and of in on to for at by with');
 /** Words that start an answer but neither a name nor a noun. */
 export const OPENERS = words(`
   when whenever to if after anything anywhere anyone everything something somewhere whatever just
-  nothing why maybe probably definitely honestly either there it it’s its we you`);
+  all both been id im nothing why maybe probably definitely honestly either there it it’s its we you`);
 
 export const VERBS = words(`
   learn go see try visit make write build take get be become do have eat bake grow meet keep spend
@@ -44,7 +44,7 @@ export const EVERYDAY_WORDS = words(`
   apple banana lemon melon strawberry carrot tomato cinnamon honey basil mint rosemary herb cactus
   fern monstera orchid sunflower tulip hydrangea succulent lavender bonsai moss
   bath shower nap sauna massage onsen music piano guitar violin cello drum jazz tango salsa ballet
-  karaoke pottery calligraphy ikebana kintsugi archery yoga pilates scuba tennis golf judo kendo
+  taiko karaoke pottery calligraphy ikebana kintsugi archery yoga pilates scuba tennis golf judo kendo
   karate sumo rugby football baseball basketball volleyball cricket hockey
   improv meditation photography film book train road payday downward warrior child’s`);
 

@@ -23,8 +23,8 @@ function readTypedAnswers(answers, random) {
   for (const [key, kind] of shuffled(Object.entries(kinds), random)) {
     const slots = typedSlots(answers[key], kind);
     // Tidying can close up punctuation that hid a number from the scan at sign-up.
-    if (slots && !findContactDetails(slots.any))
-      byText.set(slots.quote.toLowerCase(), [key, slots]);
+    if (!slots || findContactDetails(slots.any)) continue;
+    byText.set(slots.quote.toLowerCase(), [key, slots]);
   }
   return Object.fromEntries(byText.values());
 }

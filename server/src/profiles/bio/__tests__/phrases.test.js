@@ -56,29 +56,27 @@ const TYPED = [
   { wish: 'Surfing' },
 ];
 
+/** Writes bios for members who suit each phrase in turn, ticking off whatever turns up. */
 function findUnreached() {
   const members = inventMembers(5000, 'phrases');
-  const groups = new Map();
-  for (const { phrase, needs } of PHRASES)
-    groups.set(needs, [...(groups.get(needs) ?? []), phrase]);
-
-  return [...groups].flatMap(([needs, phrases]) => {
+  const unreached = new Map(PHRASES.map(({ phrase }) => [phrase, phrase.split(/\{\w+\}/)]));
+  for (const { phrase, needs } of PHRASES) {
     const hobby = Object.values(needs).find((option) => option in HOBBIES);
-    let unreached = phrases;
-    for (const [index, { id, answers }] of members.entries()) {
-      const typed = { favouriteOf: hobby ?? answers.make, ...TYPED[index % TYPED.length] };
+    for (let tries = 0; tries < members.length && unreached.has(phrase); tries += 1) {
+      members.push(members.shift());
+      const [{ id, answers }] = members;
+      const typed = { favouriteOf: hobby ?? answers.make, ...TYPED[tries % TYPED.length] };
       const bio = writeBio({
         memberId: id,
         answers: { ...answers, ...typed, ...needs },
         variant: 0,
       });
-      unreached = unreached.filter((phrase) =>
-        phrase.split(/\{\w+\}/).some((part) => !bio.includes(part)),
-      );
-      if (unreached.length === 0) break;
+      unreached.forEach((parts, other) => {
+        if (parts.every((part) => bio.includes(part))) unreached.delete(other);
+      });
     }
-    return unreached;
-  });
+  }
+  return [...unreached.keys()];
 }
 
 const failing = (check) => PHRASES.filter((entry) => !check(entry)).map(({ phrase }) => phrase);

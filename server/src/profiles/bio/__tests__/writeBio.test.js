@@ -102,7 +102,7 @@ test('answers that pass the contact scan never make a bio that fails it', () => 
     { favourite: 'aki@', workHighlight: 'example', wish: 'com' },
     allThree('gmail'),
     allThree('dot com'),
-    allThree('090!!!!1234!!!!5678'),
+    allThree('090?!?!1234?!?!5678'),
     allThree('example.()com'),
   ];
   for (const typed of sets) {
@@ -149,6 +149,7 @@ test('a typed answer runs on inside a sentence only when its grammar is plain', 
     ['To see Iceland', 'thing', { action: 'see Iceland' }],
     ['When it clicks.', 'thing', { moment: 'when it clicks' }],
     ['i want to surf', 'thing', { statement: 'I want to surf', resolve: 'I want to surf' }],
+    ['Would love to surf', 'thing', { resolve: 'I would love to surf' }],
     ['My dog is the best', 'thing', {}],
     ['Surfing, maybe', 'thing', {}],
     ['Beijing by train', 'thing', {}],

@@ -68,7 +68,7 @@ export const CONTRASTS = {
     cinema: 'Sunshine means the seaside and rain means the cinema, so I can’t really lose.',
   },
   cafes: {
-    running: 'I like running, and I like sitting in cafés not running.',
+    running: 'I like running, and I love sitting in a café afterwards feeling smug.',
     dancing: 'Cafés get me to sit down and dancing gets me back up.',
     cooking: 'I love to cook, and I love a café where the washing-up is someone else’s problem.',
     board_games: 'I’ll share a table with you in any café, but a board game is another matter.',

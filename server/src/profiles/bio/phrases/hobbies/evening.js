@@ -68,7 +68,7 @@ export const EVENING = {
       'Nights in call for a board game and, usually, a rematch.',
       'I also love board games, and won’t insult you by letting you win.',
       'At home, it’s board games and friendly treachery.',
-      'I’m always one player short of a board game.',
+      'I rarely need persuading to get a board game out.',
       'Come evening, I’ll be suggesting a board game.',
       'Any competitive streak is saved for board games.',
     ],
@@ -137,7 +137,7 @@ export const EVENING = {
     favouriteIs: 'title',
     favourites: [
       'Desert island record: {any}.',
-      'Not one track I’d skip: {any}.',
+      'A record with nothing to skip: {any}.',
       'The record I never tire of? {Any}.',
       'Desert island listening? {Any}.',
       'Leave me in charge of the speakers and you’ll be hearing {thing}.',

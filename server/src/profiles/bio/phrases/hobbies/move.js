@@ -11,7 +11,7 @@ export const MOVE = {
       'A run sorts out most of my moods.',
       'When my head gets crowded, I take it for a run.',
       'I run as well, which does wonders for the appetite.',
-      'Spare energy gets taken out for a run.',
+      'Any spare energy goes into running.',
       'I’m a runner too, though you needn’t be.',
     ],
     meanwhile: [
