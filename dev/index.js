@@ -4,5 +4,9 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
 import Root from '../Root.jsx';
+import { billing } from './app/billing.js';
+import { notifier } from './app/notifier.js';
 
-registerRootComponent(Root);
+const DevRoot = () => <Root billing={billing} notifier={notifier} />;
+
+registerRootComponent(DevRoot);

@@ -18,7 +18,7 @@ export function useMarkChatRead(matchId, seq) {
     mutationFn: (upTo) => chatApi.markRead(matchId, upTo),
     onSuccess() {
       queryClient.invalidateQueries({ queryKey: queryKeys.matches });
-      queryClient.invalidateQueries({ queryKey: queryKeys.match(matchId), exact: true });
+      queryClient.invalidateQueries({ queryKey: queryKeys.match(matchId) });
     },
   });
 
