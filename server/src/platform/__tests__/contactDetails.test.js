@@ -31,6 +31,7 @@ const BLOCKED = {
     www.example.so | aki.tokyo | ｅｘａｍｐｌｅ．ｃｏｍ | 詳しくはexample.comを見て | example。com
     example (dot) com | example[.]com | example dot com | example . com | (example.com)
     look...example.com | 👉example.com👈 | http://192.0.2.1/me | long day.so see example.com
+    hxxp://example.org | HTTPS://EXAMPLE.SO | example.us | example.it | example.Info
     _example.com_ | site:example.com | seehttps://example.org | example.com.So good`),
 };
 

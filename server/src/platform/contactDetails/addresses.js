@@ -7,15 +7,15 @@ const linkify = new LinkifyIt({
   fuzzyLink: true,
   urlAuth: true,
   tlds: tlds.filter((ending) => /^[a-z]+$/.test(ending)),
-}).add('//', null);
+});
 
 const wordSet = (words) => new Set(words.trim().split(/\s+/));
 
 // Hundreds of domain endings are also words, so "long day.so tired" looks like a link.
-const SMALL_WORDS = wordSet(`
-  am as at be by do id im in is it my no so to us ah aw er ha hm mm oh um pm ps st
-  you how now here next one new hot got wow lol omg wtf cool nice`);
-const EVERYDAY_WORDS = wordSet(`
+const ONE_WORD_REPLIES = wordSet(`
+  no so ah aw er ha hm mm oh um you how now here next hot wow lol omg wtf cool nice`);
+const SENTENCE_STARTERS = wordSet(`
+  am as at be by do id im in is it my to us pm ps st one new got google london
   baby band bar baseball basketball beer best bike book boo box buy cafe call camera camp car care
   cat cheap christmas city coffee cooking dad dance date dating day deal dog eat family fast film
   final fish fishing flowers food football free fun game games garden gift golf green guide hair help
@@ -25,14 +25,15 @@ const EVERYDAY_WORDS = wordSet(`
   study sucks surf talk taxi team tennis theatre tickets today tokyo top town training travel
   watch weather wedding win wine work works yoga kyoto osaka yokohama`);
 const SURE_ENDINGS = 'com|net|org|jp|co\\.jp|ne\\.jp|co\\.uk|io';
-const SURE_ENDING = new RegExp(`^(?:${SURE_ENDINGS}|app|dev|xyz)$`, 'i');
+const SURE_ENDING = new RegExp(`^(?:${SURE_ENDINGS}|app|dev|xyz|info|biz)$`, 'i');
 
 const JAPANESE = '[\\p{scx=Han}\\p{scx=Hiragana}\\p{scx=Katakana}]';
 const SCRIPT_BOUNDARY = new RegExp(
   `(?<=${JAPANESE})(?=[a-zA-Z\\d])|(?<=[a-zA-Z\\d])(?=${JAPANESE})`,
   'gu',
 );
-const DECORATION = /[\p{Extended_Pictographic}\p{Emoji_Modifier}*~“”‘"]|\.{2,}|:(?!\/\/)|\b_+/gu;
+const DECORATION =
+  /[\p{Extended_Pictographic}\p{Emoji_Modifier}*~“”‘"]|\.{2,}|:(?!\/\/)|(?<!(?:https?|ftp):)\/\/|\b_+/giu;
 const RUN_ON = /(?<=\.(?:com|net|org|jp))(?=\.[A-Z]|\.\w{3}|[-_])|(?=https?:\/\/)/g;
 
 const DISGUISED_AT =
@@ -75,9 +76,9 @@ function isMissingSpace(candidate, following) {
   if (host.includes('@')) return false;
 
   const word = ending.toLowerCase();
-  if (SMALL_WORDS.has(word)) return true;
+  if (ONE_WORD_REPLIES.has(word)) return true;
   if (word === 'me') return /^(?: (?:too|neither|and|as)\b|[?!])/i.test(following);
-  return EVERYDAY_WORDS.has(word) && /^(?: [\p{L}\d]|[,?!'’])/u.test(following);
+  return SENTENCE_STARTERS.has(word) && /^(?: [\p{L}\d]|[,?!'’])/u.test(following);
 }
 
 /** The first e-mail address or link in normalised text. */

@@ -34,7 +34,7 @@ const isNoun = (word) =>
 const inTitleCase = (text) =>
   text.replace(/(?<= )\S+/g, (word) => (MINOR_WORDS.has(word) ? word : capitalise(word)));
 
-const isTitleCase = (text) => /^[\p{Lu}\d]/u.test(text) && text === inTitleCase(text);
+const isTitleCase = (text) => /^[\p{Lu}\d][^,]*$/u.test(text) && text === inTitleCase(text);
 
 /** Undoes the capital that a phone keyboard adds, where the word cannot be part of a name. */
 function midSentence(text, first, kind) {

@@ -132,6 +132,8 @@ export const BY_CUISINE = {
 
 export const BY_AREA = {
   ebisu: [
+    'Let’s comb the back streets of Ebisu for {food}.',
+    'Ebisu has its own god of luck, so {food} there can hardly go wrong.',
     'Ebisu is named after a beer, which seems reason enough to meet there for {food}.',
     'Meet me by the Ebisu statue and we’ll go in search of {food}.',
   ],

@@ -234,7 +234,8 @@ export const THEMES = {
     trivia: 'I go to the theatre for the show and read the programme for the odd facts.',
   },
   live_sport: {
-    photography: 'Live sport and photography have taught me that it happens when you look away.',
+    photography:
+      'Between live sport and photography, I’ve learnt not to blink at the wrong moment.',
     baking: 'I can hardly watch the last five minutes, in live sport or in baking.',
     languages: 'I love live sport, and learn languages in order to question referees worldwide.',
     trivia: 'Sit next to me in a stadium and the odd facts come free with the ticket.',

@@ -10,7 +10,7 @@ export const WISH_HOOKS = [
   'Missing from my life story so far: {any}.',
   'Please hold me to this: {any}.',
   'Here’s what I keep promising myself: {any}.',
-  'First, a piece of unstarted business: {any}.',
+  'First, something I haven’t done but fully intend to: {any}.',
   'A plan in search of an accomplice: {any}.',
   'Somehow I’ve never tried {thing}, and I’d like to fix that.',
   'It would take very little to talk me into {thing}.',

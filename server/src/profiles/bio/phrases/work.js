@@ -89,7 +89,7 @@ export const WORKING_DAYS = {
     'I work to be useful to someone, and my favourite bit is {thing}.',
     'Helping someone is the point of my job, and {thing} is the best part of the day.',
     'At work I like being useful, and I’m also rather fond of {thing}.',
-    'What I like about work is being some help, closely followed by {thing}.',
+    'I like my work to help someone, and the high point of the day is {thing}.',
   ],
   team: [
     'At work, I’m in it for the people and for {thing}.',
@@ -101,7 +101,7 @@ export const WORKING_DAYS = {
     'A new challenge gets me to work, and the treat of the day is {thing}.',
     'I like a job that keeps changing, though I’d hate to lose {thing}.',
     'At work I’m always after something new, yet I never tire of {thing}.',
-    'I like a job with fresh challenges, and I’m always glad of {thing}.',
+    'I like a job with fresh challenges, and the best part of mine is {thing}.',
   ],
   balance: [
     'I like work best with a life around it, and its finest moment is {thing}.',

@@ -102,7 +102,7 @@ export const MOVE = {
       'Swimming gets me away from my phone.',
     ],
     meanwhile: [
-      'Until I take that plunge, there’s swimming.',
+      'Until then, swimming keeps me out of trouble.',
       'In the meantime, a good swim keeps me happy.',
     ],
     favouriteIs: 'name',

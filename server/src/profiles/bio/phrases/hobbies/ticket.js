@@ -11,7 +11,7 @@ export const TICKET = {
       'I’m also the person to call about a spare gig ticket.',
       'For a night out, I want live music, big hall or tiny basement.',
       'I like having a gig in the diary to look forward to.',
-      'At gigs, I stay for the encore.',
+      'I’m also a sucker for a gig with a long encore.',
       'I rarely say no to live music.',
     ],
     meanwhile: [
@@ -52,7 +52,7 @@ export const TICKET = {
       'The stage show I’d queue in the rain for: {any}.',
       'Best thing ever put on a stage: {any}.',
       'What gets a standing ovation from me? {Any}.',
-      'Favourite thing on a stage? {Any}.',
+      'The one show I’d see again and again? {Any}.',
       'If anyone is staging {thing}, I want to be there.',
       'I’d queue in the rain to see {thing} on stage.',
     ],
@@ -79,7 +79,7 @@ export const TICKET = {
     favouriteIs: 'name',
     favourites: [
       'Most likely to get me cheering: {any}.',
-      'My weakness as a spectator: {any}.',
+      'What I could watch all day: {any}.',
       'What gets my loudest cheer? {Any}.',
       'Favourite thing to see from the stands? {Any}.',
       'My loudest cheering is reserved for {thing}.',
