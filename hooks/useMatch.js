@@ -17,6 +17,9 @@ export function useMatch(id) {
   const listed = list.data?.find((match) => match.id === id);
   const data = listed && list.dataUpdatedAt > own.dataUpdatedAt ? listed : own.data;
   const hasExpired = useDeadline(expiryOf(data), own.refetch);
+  // A proposal also changes with time alone: a booking runs out, or the hour comes.
+  const { bookingDeadline, startAt, past } = data?.proposal ?? {};
+  useDeadline(past ? null : (bookingDeadline ?? startAt), own.refetch);
 
   return {
     data,

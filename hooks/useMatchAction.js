@@ -5,7 +5,7 @@ import { haptics } from '@/src/utils/haptics';
 
 /**
  * A mutation within one match. The match is read again whatever the outcome, since a refusal
- * usually means that it has changed.
+ * usually means that it has changed. A success stays pending until the screen can show its result.
  */
 export function useMatchAction(matchId, options) {
   const queryClient = useQueryClient();
@@ -14,9 +14,10 @@ export function useMatchAction(matchId, options) {
     onError() {
       haptics.error();
     },
-    onSettled() {
+    async onSettled(_result, error) {
       queryClient.invalidateQueries({ queryKey: queryKeys.matches });
-      queryClient.invalidateQueries({ queryKey: queryKeys.match(matchId) });
+      const reading = queryClient.invalidateQueries({ queryKey: queryKeys.match(matchId) });
+      if (!error) await reading;
     },
   });
 }

@@ -1,12 +1,15 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
+import QuestionsTab from '@/components/cards/QuestionsTab';
 import ChatTab from '@/components/chat/ChatTab';
-import { Screen, SegmentedTabs } from '@/components/ui';
+import DateStrip from '@/components/dates/DateStrip';
+import { Note, Screen, SegmentedTabs } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
 
 import MatchHeader from './MatchHeader';
+import { describeAbsence } from './wording';
 import withMatch from './withMatch';
 
 const tabsOf = ({ cardTurn, unreadCount, can }) => [
@@ -24,7 +27,13 @@ const tabsOf = ({ cardTurn, unreadCount, can }) => [
   },
 ];
 
+function Absence({ partner }) {
+  const { message, ...look } = describeAbsence(partner);
+  return <Note {...look}>{message}</Note>;
+}
+
 function MatchDetail({ match }) {
+  const { partner, partnerAvailable } = match;
   const tab = useLocalSearchParams().tab === 'chat' ? 'chat' : 'questions';
   const isTyping = useKeyboardShown() && tab === 'chat';
 
@@ -37,7 +46,16 @@ function MatchDetail({ match }) {
           onChange={(key) => router.setParams({ tab: key })}
         />
       )}
-      {tab === 'chat' && <ChatTab match={match} />}
+      {tab === 'chat' ? (
+        <>
+          {partnerAvailable && !isTyping && <DateStrip match={match} compact />}
+          <ChatTab match={match} />
+        </>
+      ) : (
+        <QuestionsTab match={match}>
+          {partnerAvailable ? <DateStrip match={match} /> : <Absence partner={partner} />}
+        </QuestionsTab>
+      )}
     </Screen>
   );
 }

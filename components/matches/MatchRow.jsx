@@ -1,18 +1,38 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import { dateStatus } from '@/components/dates/dateStatus';
 import TimeLeftBadge from '@/components/today/TimeLeftBadge';
 import { Avatar, Badge, Card, CountBadge, Icon, Row, Text } from '@/components/ui';
 import { fonts, radius, space } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useDeadline } from '@/hooks/useDeadline';
 import { expiryOf, matchPath } from '@/src/utils/matches';
+import { describeStart } from '@/src/utils/restaurantTime';
 
-import { nextMove } from './nextMove';
+import { nextMove } from './wording';
+
+const LAST_HOURS_MS = 6 * 60 * 60 * 1000;
+
+function StateBadges({ match }) {
+  const expiry = expiryOf(match);
+  const isUrgent = useDeadline(
+    expiry && new Date(Date.parse(expiry) - LAST_HOURS_MS).toISOString(),
+  );
+  if (expiry) return <TimeLeftBadge until={expiry} tone={isUrgent ? 'warning' : 'neutral'} />;
+
+  const { tone, title } = dateStatus(match);
+  return (
+    <>
+      <Badge tone={tone} label={title} />
+      <Badge icon="calendar-outline" label={describeStart(match.proposal).text} />
+    </>
+  );
+}
 
 export default function MatchRow({ match }) {
   const { colors } = useTheme();
   const { partner, needsAttention, unreadCount } = match;
-  const expiry = expiryOf(match);
 
   return (
     <Card onPress={() => router.navigate(matchPath(match))} style={styles.row}>
@@ -31,7 +51,7 @@ export default function MatchRow({ match }) {
           {nextMove(match)}
         </Text>
         <Row wrap gap={space.xs} style={styles.badges}>
-          {expiry ? <TimeLeftBadge until={expiry} /> : <Badge tone="success" label="Date set" />}
+          <StateBadges match={match} />
         </Row>
       </View>
       {unreadCount > 0 ? (

@@ -15,3 +15,11 @@ export function nextMove({ partnerAvailable, proposal, cardTurn, unreadCount, ca
   if (proposal?.can.withdraw) return 'Their turn to reply to your proposal';
   return CARD_TURNS[cardTurn];
 }
+
+/** Never says why. */
+export const describeAbsence = ({ nickname }) => ({
+  tone: 'warning',
+  icon: 'pause-circle-outline',
+  title: `${nickname} isn’t available right now`,
+  message: 'Cards, chat and date plans are paused. If they’re back in time, you can carry on.',
+});

@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar, Row, Text } from '@/components/ui';
+import { fonts, space } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+
+import CardFace from './CardFace';
+import { addressOf } from './wording';
+
+/** A card that has no answers yet: whom it is for or from, and its three tagged questions. */
+export default function QuestionCard({ card, partner, caption }) {
+  const { colors } = useTheme();
+  return (
+    <CardFace>
+      <Row gap={space.md}>
+        <Avatar profile={partner} size={40} />
+        <View style={styles.address}>
+          <Text heading variant="strong" color="onDark" numberOfLines={1}>
+            {addressOf(card, partner)}
+          </Text>
+          <Text variant="caption" color="onDarkSoft">
+            {caption}
+          </Text>
+        </View>
+      </Row>
+      <View role="list" aria-label="Questions" style={styles.questions}>
+        {card.questions.map((question, index) => (
+          <View
+            key={index}
+            accessible
+            role="listitem"
+            style={[styles.question, { borderColor: colors.glass }]}
+          >
+            <Text variant="eyebrow" color="gold">
+              {card.tags[index]}
+            </Text>
+            <Text color="onDark" style={styles.words}>
+              {question}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </CardFace>
+  );
+}
+
+const styles = StyleSheet.create({
+  address: { flex: 1 },
+  questions: { gap: space.lg, paddingBottom: space.xs },
+  question: { gap: 6, paddingTop: space.lg, borderTopWidth: 1 },
+  words: { fontFamily: fonts.medium },
+});
