@@ -139,7 +139,7 @@ export const MAKE = {
       'Favourite thing with leaves on: {any}.',
       'Botanical soft spot: {any}.',
       'Best thing that ever grew in soil? {Any}.',
-      'Dearest of all green things? {Any}.',
+      'Favourite thing to grow? {Any}.',
       'Of everything with leaves on, I’m fondest of {thing}.',
       'If I could water only one thing, it would be {thing}.',
     ],
