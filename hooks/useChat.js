@@ -17,7 +17,7 @@ export function useChat(matchId) {
   const queryClient = useQueryClient();
   const userId = useSession().user?.id;
   const store = useMemo(() => createChatStore(queryClient, matchId), [queryClient, matchId]);
-  const { data: history, error, refetch } = useQuery(store.history);
+  const { data: history, error, isFetching, refetch } = useQuery(store.history);
   const { data: unsent } = useQuery(store.outbox);
   const earlier = useMutation({ mutationFn: store.fetchEarlier });
 
@@ -37,7 +37,11 @@ export function useChat(matchId) {
 
   return {
     store,
-    query: { data: isLoaded(history) ? rows : undefined, error, refetch },
+    query: {
+      data: isLoaded(history) ? rows : undefined,
+      error: isFetching ? null : error,
+      refetch,
+    },
     earlier: hasEarlier(history) ? earlier : null,
   };
 }

@@ -35,7 +35,7 @@ export default function Conversation({ match }) {
             <ChatPlaceholder
               icon="chatbubbles"
               title="Say hello"
-              message="A line or two is plenty. Save the rest for the table."
+              message="A line or two is plenty. You can save the rest for when you meet."
             />
           }
         >
@@ -60,7 +60,7 @@ export default function Conversation({ match }) {
           store={store}
           hint={
             !match.partnerPaid &&
-            `${nickname} can’t read chat yet. Your messages wait until they have a membership.`
+            `${nickname} can’t read chat yet. Messages wait until they subscribe.`
           }
           onSent={() => listRef.current?.scrollToEnd({ animated: false })}
         />

@@ -1,14 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui';
 
 import MessageRow from './MessageRow';
 
+/** Within this share of its height from the end, the list follows the conversation. */
+const NEAR_END = 0.25;
+
 const FROM_THE_END = {
   startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.25,
+  autoscrollToBottomThreshold: NEAR_END,
   // An animation still under way would leave the list too far up to follow the next message.
   animateAutoScrollToBottom: false,
 };
@@ -16,6 +19,7 @@ const FROM_THE_END = {
 const keyOf = (row) => row.key;
 
 export default function MessageList({ ref, rows, nickname, store, earlier }) {
+  const isNearEnd = useRef(true);
   const renderRow = useCallback(
     ({ item }) => (
       <MessageRow row={item} nickname={nickname} onRetry={store.deliver} onDelete={store.discard} />
@@ -27,8 +31,18 @@ export default function MessageList({ ref, rows, nickname, store, earlier }) {
     if (earlier && !earlier.isPending) earlier.mutate();
   }
 
+  function notePosition({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+    const below = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    isNearEnd.current = below <= layoutMeasurement.height * NEAR_END;
+  }
+
+  // The keyboard or a growing composer would otherwise cover the latest messages.
+  function keepEndInView() {
+    if (isNearEnd.current) ref.current.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
   return (
-    <View style={styles.fill}>
+    <View style={styles.fill} onLayout={keepEndInView}>
       <FlashList
         ref={ref}
         role="region"
@@ -38,6 +52,7 @@ export default function MessageList({ ref, rows, nickname, store, earlier }) {
         keyExtractor={keyOf}
         renderItem={renderRow}
         maintainVisibleContentPosition={FROM_THE_END}
+        onScroll={notePosition}
         onStartReached={fetchEarlier}
         onStartReachedThreshold={1}
         keyboardShouldPersistTaps="handled"

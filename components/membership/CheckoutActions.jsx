@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 
-import { Button, Note } from '@/components/ui';
+import { Button, Note, Text } from '@/components/ui';
+
+import { PLANS } from './plans';
 
 /** Buying the chosen `offer`, if there is one, and restoring, under what came of the last try. */
 export default function CheckoutActions({ checkout, offer }) {
@@ -8,6 +10,11 @@ export default function CheckoutActions({ checkout, offer }) {
   return (
     <>
       {outcome && <Note tone={outcome.tone}>{outcome.message}</Note>}
+      {offer && !outcome && (
+        <Text variant="caption" color="secondary" centered>
+          {PLANS[offer.plan].name}, renewing until you cancel
+        </Text>
+      )}
       <View>
         {offer && !hasPaid && (
           <Button

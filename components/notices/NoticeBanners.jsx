@@ -8,6 +8,7 @@ import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { needsTelling, useNotices } from '@/hooks/useNotices';
 import { socket } from '@/src/api/socket';
 import { claimUnannounced } from '@/src/services/announcedNotices';
+import { MATCHES_PATH } from '@/src/utils/matches';
 
 import { isAboutScreen, kindOf } from './noticeKinds';
 import PushPrompt from './PushPrompt';
@@ -18,12 +19,12 @@ function bannerFor(notice, open) {
   return { icon, tone, title: notice.title, message: notice.body, onPress: () => open(notice) };
 }
 
-/** Several that come together share a banner, where each would replace the last unread. */
-const bannerForAll = (notices) => ({
+/** Several that come together share a banner, or each would replace the last before it was read. */
+const bannerForAll = ([newest, ...others]) => ({
   icon: 'notifications',
-  title: `${notices.length} updates`,
-  message: [...new Set(notices.map(({ title }) => title))].join(' · '),
-  onPress: () => router.navigate('/member/matches'),
+  title: newest.title,
+  message: `And ${others.length} more, waiting in Matches.`,
+  onPress: () => router.navigate(MATCHES_PATH),
 });
 
 /** Announces each notice once, whether it comes by socket, by push or from the stored list. */

@@ -1,4 +1,5 @@
 import { ConfirmDialog } from '@/components/ui';
+import { useMatches } from '@/hooks/useMatches';
 import { usePushPermission } from '@/hooks/usePushPermission';
 import { usePushRegistration } from '@/hooks/usePushRegistration';
 
@@ -6,10 +7,12 @@ import { usePushRegistration } from '@/hooks/usePushRegistration';
 export default function PushPrompt() {
   const { pushToken, shouldAsk, answer } = usePushPermission();
   usePushRegistration(pushToken);
+  // The Match sheet goes first: iOS shows only one modal at a time.
+  const isClear = Boolean(useMatches().data?.every(({ seen }) => seen));
 
   return (
     <ConfirmDialog
-      visible={shouldAsk && answer.isIdle}
+      visible={shouldAsk && isClear && answer.isIdle}
       icon="notifications"
       title="Don’t miss a match"
       message="A match gives you 48 hours to fix a date. We can tell you about new matches, question cards, proposals and bookings. Notifications never show a name or a message."

@@ -1,6 +1,8 @@
-const MATCH = { path: '' };
-const QUESTIONS = { path: '', tab: 'questions' };
-const DATE = { path: '/date' };
+import { matchPath } from '@/src/utils/matches';
+
+const MATCH = { under: [] };
+const QUESTIONS = { under: [], tab: 'questions' };
+const DATE = { under: ['date'] };
 
 const KINDS = {
   match_expiring: { icon: 'hourglass', tone: 'warning', screen: MATCH },
@@ -24,7 +26,7 @@ export const kindOf = ({ kind }) => ({
   ...KINDS[kind],
 });
 
-const pathOf = (notice) => `/member/match/${notice.matchId}${kindOf(notice).screen.path}`;
+const pathOf = (notice) => matchPath({ id: notice.matchId }, ...kindOf(notice).screen.under);
 
 /** Where a notice leads, or nothing if its match is no longer among the live `matches`. */
 export function destinationOf(notice, matches) {
