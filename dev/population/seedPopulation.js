@@ -28,10 +28,8 @@ function matchRow({ userId, candidateId }, { isUnmatched, createdAt, now }) {
 
 async function insertDay({ db, clock }, members, picks, { day, expiresAt }) {
   const expires_at = expiresAt.toISOString();
-  const batches = members.map(({ id }) => ({ user_id: id, day, expires_at }));
-  await insertRows(db, 'pick_batches', batches);
-
-  const pickRows = picks.map(({ userId, candidateId, score, action }) => ({
+  await insertRows(db, 'pick_batches', members, ({ id }) => ({ user_id: id, day, expires_at }));
+  await insertRows(db, 'daily_picks', picks, ({ userId, candidateId, score, action }) => ({
     id: newPickId(day),
     user_id: userId,
     candidate_id: candidateId,
@@ -40,7 +38,6 @@ async function insertDay({ db, clock }, members, picks, { day, expiresAt }) {
     action,
     expires_at,
   }));
-  await insertRows(db, 'daily_picks', pickRows);
 
   const times = { createdAt: earlier(expiresAt, DAY), now: clock.now() };
   const matches = picks
@@ -75,10 +72,11 @@ export async function seedPopulation(ctx, { members: count, days = 7, seed, onPr
   }
 
   onProgress?.('Seeding wants and blocks');
-  const likes = community
-    .openWants()
-    .map(({ fromId, toId }) => ({ from_id: fromId, to_id: toId, created_at: now }));
-  await insertRows(db, 'likes', likes);
+  await insertRows(db, 'likes', community.openWants(), ({ fromId, toId }) => ({
+    from_id: fromId,
+    to_id: toId,
+    created_at: now,
+  }));
   await db.query("INSERT INTO blocks SELECT user_a, user_b FROM matches WHERE state = 'unmatched'");
   await db.query('UPDATE pick_queue SET due_at = $1', [nextPeriod(now, HOME_ZONE, null).expiresAt]);
   await db.query('VACUUM ANALYZE');
