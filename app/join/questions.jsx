@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui';
-
-export default function QuestionsRoute() {
-  return <Screen title="Questions" />;
-}
+export { default } from '@/components/signup/SignUp';

@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui';
-
-export default function RevealRoute() {
-  return <Screen title="Reveal" />;
-}
+export { default } from '@/components/signup/Reveal';

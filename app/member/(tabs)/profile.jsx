@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui';
-
-export default function ProfileRoute() {
-  return <Screen title="Profile" />;
-}
+export { default } from '@/components/profileEditor/OwnProfile';
