@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui';
-
-export default function StatusRoute() {
-  return <Screen title="Status" />;
-}
+export { default } from '@/components/verification/ScreeningStatus';

@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui';
-
-export default function VerificationRoute() {
-  return <Screen title="Verification" />;
-}
+export { default } from '@/components/verification/Verification';
