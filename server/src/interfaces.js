@@ -2,7 +2,7 @@ import { signInPageRoutes } from './accounts/pages/routes.js';
 import { accountRoutes } from './accounts/routes.js';
 import { cardRoutes } from './cards/routes.js';
 import { chatEvents, chatRoutes } from './chat/routes.js';
-import { askForTable, chaseBookings, releaseTable } from './dates/booking.js';
+import { askBookingService, chaseBookings } from './dates/booking.js';
 import { dateRoutes } from './dates/routes.js';
 import { runDueWork } from './flows/dueWork.js';
 import { flowRoutes } from './flows/routes.js';
@@ -55,9 +55,8 @@ export const tasks = {
   askScreening,
   mailDecision,
   pushNotice,
-  askForTable,
+  askBookingService,
   chaseBookings,
-  releaseTable,
 };
 
 export const crontab = '* * * * * runDueWork ?max=1';

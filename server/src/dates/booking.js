@@ -1,6 +1,6 @@
 import { Op } from 'sequelize';
 import { announce, reopenMatch, withMatchLocked } from '../matches/matches.js';
-import { later, MINUTE, SECOND, withinTime } from '../platform/time.js';
+import { later, MINUTE, SECOND } from '../platform/time.js';
 import { membersOf } from '../policies/matchState.js';
 import { tellOfDate } from './dateNotices.js';
 import { stateAt } from './proposalState.js';
@@ -16,7 +16,6 @@ import { stateAt } from './proposalState.js';
 const TIME_TO_BOOK = 120 * SECOND;
 const ASK_AGAIN_WHILE_BOOKING = 30 * SECOND;
 const ASK_AGAIN_AFTERWARDS = 15 * MINUTE;
-const CANCEL_PATIENCE = 10 * SECOND;
 
 const withProposalLocked = (ctx, { id, matchId }, work) =>
   withMatchLocked(ctx, matchId, async (match) =>
@@ -25,7 +24,7 @@ const withProposalLocked = (ctx, { id, matchId }, work) =>
 
 /** The fields that put an accepted proposal into `booking`, with its jobs queued. */
 export async function startBooking({ clock, jobs }, proposal) {
-  await jobs.add('askForTable', { id: proposal.id });
+  await jobs.add('askBookingService', { id: proposal.id });
   for (const delayMs of [ASK_AGAIN_WHILE_BOOKING, TIME_TO_BOOK]) {
     await jobs.add('chaseBookings', {}, { delayMs: delayMs + SECOND / 2 });
   }
@@ -50,9 +49,16 @@ export async function failIfOverdue(ctx, proposal, match) {
   await endBooking(ctx, proposal, match, 'booking_failed');
 }
 
+/** Has the table given back. Call with the match locked, once the date is off. */
+export async function releaseTable({ clock, jobs }, proposal) {
+  await proposal.update({ askAgainAt: later(clock.now(), ASK_AGAIN_AFTERWARDS) });
+  await jobs.add('askBookingService', { id: proposal.id });
+}
+
 const recordAnswer = (ctx, asked, answer) =>
   withProposalLocked(ctx, asked, async (proposal, match) => {
-    if (!proposal.askAgainAt) return;
+    const isRepeat = !proposal.askAgainAt || proposal.bookingRef;
+    if (isRepeat) return;
     const bookingRef = answer.status === 'confirmed' ? answer.bookingRef : null;
     await proposal.update({ askAgainAt: null, bookingRef });
     await failIfOverdue(ctx, proposal, match);
@@ -60,26 +66,31 @@ const recordAnswer = (ctx, asked, answer) =>
     if (proposal.state === 'booking') {
       await endBooking(ctx, proposal, match, bookingRef ? 'confirmed' : 'booking_failed');
     } else if (bookingRef) {
-      await ctx.jobs.add('releaseTable', { bookingRef });
+      await releaseTable(ctx, proposal);
     }
   });
 
-/**
- * A job that does not wait for the answer, which may never come. If this process stops first,
- * `chaseBookings` has another one ask again.
- */
-export async function askForTable(ctx, { id }) {
-  const proposal = await ctx.db.DateProposal.findByPk(id);
-  if (!proposal?.askAgainAt) return;
-  const { placeId, startAt, partySize } = proposal;
-  ctx.booking
-    .book(id, { placeId, startAt, partySize })
-    .then((answer) => ctx.stopping.aborted || recordAnswer(ctx, proposal, answer))
-    .catch((err) => ctx.log.warn({ err }, 'a booking went unanswered'));
+async function askForTable(ctx, proposal) {
+  const { id, placeId, startAt, partySize } = proposal;
+  const answer = await ctx.booking.book(id, { placeId, startAt, partySize });
+  if (!ctx.stopping.aborted) await recordAnswer(ctx, proposal, answer);
 }
 
-export const releaseTable = ({ booking }, { bookingRef }) =>
-  withinTime(CANCEL_PATIENCE, booking.cancel(bookingRef));
+async function askToRelease({ booking }, proposal) {
+  await booking.cancel(proposal.bookingRef);
+  await proposal.update({ askAgainAt: null });
+}
+
+/**
+ * A job that does not wait for the answer, which may never come. If there is none, or this
+ * process stops first, `chaseBookings` asks again.
+ */
+export async function askBookingService(ctx, { id }) {
+  const proposal = await ctx.db.DateProposal.findByPk(id);
+  if (!proposal.askAgainAt) return;
+  const ask = proposal.bookingRef ? askToRelease : askForTable;
+  ask(ctx, proposal).catch((err) => ctx.log.warn({ err }, 'the booking service did not answer'));
+}
 
 // Asking goes on after a time-out or a cancellation: only an answer shows whether a table is
 // being held, and so whether there is one to release.
@@ -92,7 +103,7 @@ async function askAgainIfDue({ clock, jobs }, proposal) {
   }
   const wait = proposal.state === 'booking' ? ASK_AGAIN_WHILE_BOOKING : ASK_AGAIN_AFTERWARDS;
   await proposal.update({ askAgainAt: later(now, wait) });
-  await jobs.add('askForTable', { id: proposal.id });
+  await jobs.add('askBookingService', { id: proposal.id });
 }
 
 export async function chaseBookings(ctx) {

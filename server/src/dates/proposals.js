@@ -3,7 +3,7 @@ import { retractNotices } from '../notices/notify.js';
 import { conflict, forbidden, invalid, notFound } from '../platform/errors.js';
 import { DAY, HOUR, later } from '../platform/time.js';
 import { membersOf, partnerOf } from '../policies/matchState.js';
-import { failIfOverdue, startBooking } from './booking.js';
+import { failIfOverdue, releaseTable, startBooking } from './booking.js';
 import { tellOfDate } from './dateNotices.js';
 import { isOpenAt } from './openingHours.js';
 import { isComing, isFixed, stateAt } from './proposalState.js';
@@ -125,7 +125,7 @@ async function callOff(ctx, proposal, match, cancelledBy) {
   });
   if (!wasFixed) return;
 
-  if (proposal.bookingRef) await ctx.jobs.add('releaseTable', { bookingRef: proposal.bookingRef });
+  if (proposal.bookingRef) await releaseTable(ctx, proposal);
   await reopenMatch(ctx, match);
   const others = membersOf(match).filter((userId) => userId !== cancelledBy);
   await tellOfDate(ctx, match, others, 'date_cancelled');

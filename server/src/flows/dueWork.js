@@ -3,6 +3,7 @@ import { chaseBookings } from '../dates/booking.js';
 import { warnOfExpiry } from '../matches/matches.js';
 import { renewDueMemberships } from '../membership/membership.js';
 import { runDailyPicks } from '../picks/dailyRun.js';
+import { reclaimAbandonedJobs } from '../platform/jobs.js';
 import { forgetExpiredCounts } from '../platform/limits.js';
 import { deleteDueIdImages } from '../screening/applications.js';
 import { expireMatches } from './endingMatches.js';
@@ -17,6 +18,7 @@ const STEPS = [
   eraseDeparted,
   forgetExpiredSignIns,
   forgetExpiredCounts,
+  reclaimAbandonedJobs,
   renewDueMemberships,
   runDailyPicks,
 ];

@@ -40,3 +40,15 @@ export function startWorker(ctx, { tasks, crontab }) {
     ),
   });
 }
+
+/**
+ * Frees the jobs of a process that was killed, which the queue itself would do only after four
+ * hours. Every job but the due work takes seconds, so one held for minutes has lost its process.
+ */
+export async function reclaimAbandonedJobs({ db }) {
+  await db.query(
+    `SELECT graphile_worker.force_unlock_workers(array_agg(DISTINCT locked_by))
+       FROM graphile_worker.jobs
+      WHERE locked_at < now() - interval '5 minutes' AND task_identifier <> 'runDueWork'`,
+  );
+}
