@@ -3,6 +3,7 @@ import { EventEmitter, once } from 'node:events';
 import WebSocket from 'ws';
 
 const PATIENCE_MS = 15_000;
+const RAW_BODIES = [FormData, URLSearchParams, Blob];
 
 /** A socket that has been greeted, or already closed if it was refused. */
 async function openSocket(baseUrl, token) {
@@ -56,8 +57,7 @@ async function openSocket(baseUrl, token) {
  */
 export function createClient(baseUrl, token, headers = {}) {
   async function call(method, path, body) {
-    const isJson =
-      body !== undefined && !(body instanceof FormData || body instanceof URLSearchParams);
+    const isJson = body !== undefined && !RAW_BODIES.some((kind) => body instanceof kind);
     const response = await fetch(baseUrl + path, {
       method,
       redirect: 'manual',

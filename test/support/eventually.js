@@ -12,3 +12,13 @@ export async function eventually(check, patienceMs = 20_000) {
     }
   }
 }
+
+/** Waits until no job that is due is still waiting or running. */
+export const jobsDone = ({ db }) =>
+  eventually(async () => {
+    const jobs = await db.query(
+      `SELECT task_identifier FROM graphile_worker.jobs
+        WHERE locked_at IS NOT NULL OR (run_at <= now() AND attempts = 0)`,
+    );
+    if (jobs.length > 0) throw new Error(`Still queued: ${jobs[0].task_identifier}`);
+  });

@@ -3,7 +3,7 @@ import { createClock } from '../../dev/server/standIns/clock.js';
 import { createStandIns, moveClock, startDevServer } from '../../dev/server/startDevServer.js';
 import { readSettings } from '../../server/src/platform/settings.js';
 import { createClient } from './client.js';
-import { eventually } from './eventually.js';
+import { jobsDone } from './eventually.js';
 import { createFactories } from './factories.js';
 import { signInByMail } from './signIn.js';
 
@@ -20,23 +20,13 @@ export async function startTestServer({ env, start = START, running = false, sta
   const services = standIns === false ? {} : { ...createStandIns(clock), ...standIns };
   const servers = [];
 
-  /** Waits until no job that is due is still waiting or running. */
-  const jobsDone = () =>
-    eventually(async () => {
-      const jobs = await servers[0].ctx.db.query(
-        `SELECT task_identifier FROM graphile_worker.jobs
-          WHERE locked_at IS NOT NULL OR (run_at <= now() AND attempts = 0)`,
-      );
-      if (jobs.length > 0) throw new Error(`Still queued: ${jobs[0].task_identifier}`);
-    });
-
   const launch = (settings) => startDevServer({ settings, clock, standIns: services });
 
   /** One more server on the same database, storage and clock. */
   async function addServer() {
     const server = await launch(readSettings(await scratch.environment(env)));
     servers.push(server);
-    await jobsDone();
+    await jobsDone(server.ctx);
     return { ctx: server.ctx, url: server.ctx.settings.publicUrl };
   }
 
@@ -51,7 +41,7 @@ export async function startTestServer({ env, start = START, running = false, sta
     stranger,
     inbox: scratch.inbox,
     addServer,
-    jobsDone,
+    jobsDone: () => jobsDone(servers[0].ctx),
     get ctx() {
       return servers[0].ctx;
     },
