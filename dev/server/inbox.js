@@ -3,7 +3,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
 /** A real SMTP server on loopback that keeps what it receives, newest last. */
-export async function startInbox({ port = 0 } = {}) {
+export async function startInbox({ port = 0, onMail } = {}) {
   const mails = [];
   const taken = new WeakSet();
   const arrivals = new EventEmitter().setMaxListeners(0);
@@ -14,6 +14,7 @@ export async function startInbox({ port = 0 } = {}) {
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(({ subject, text }) => {
         mails.push({ to: envelope.rcptTo[0].address, subject, text, receivedAt: new Date() });
+        onMail?.(mails.at(-1));
         arrivals.emit('mail');
         done();
       }, done);
