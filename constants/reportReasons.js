@@ -1,6 +1,6 @@
 /** Why a member can be reported, by the server's key. */
 export const REPORT_REASONS = {
-  no_show: { label: 'No-show', detail: 'Didn’t come, or cancelled at the last minute' },
+  no_show: { label: 'No-show', detail: 'Or a last-minute cancellation' },
   abuse: { label: 'Abuse', detail: 'Insults, threats or slander' },
   sexual: { label: 'Sexual content', detail: 'In a message, an answer or their profile' },
   solicitation: { label: 'Solicitation', detail: 'Recruiting, selling or asking for money' },

@@ -8,6 +8,7 @@ import {
   QueryState,
   Screen,
   SegmentedTabs,
+  Text,
 } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useSession } from '@/contexts/SessionContext';
@@ -64,7 +65,14 @@ export default function Console({ title, query, selection, filters, rows, more, 
           >
             <Header title={title} />
             <ScrollView>
-              <Column style={styles.queue}>{queue}</Column>
+              <Column style={styles.queue}>
+                {queue}
+                {query.data && rows.length === 0 && (
+                  <Text variant="small" color="quiet" centered style={styles.clear}>
+                    Nothing in this queue.
+                  </Text>
+                )}
+              </Column>
             </ScrollView>
           </View>
         </>
@@ -83,6 +91,7 @@ export default function Console({ title, query, selection, filters, rows, more, 
 
 const styles = StyleSheet.create({
   console: { flex: 1, flexDirection: 'row' },
+  clear: { paddingVertical: space.xl },
   pane: { width: 330, borderRightWidth: 1 },
   queue: { gap: space.sm, paddingTop: space.md, paddingBottom: space.xl },
 });

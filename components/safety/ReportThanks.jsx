@@ -1,11 +1,10 @@
-import { Button, EmptyState, Note, Screen, Waves } from '@/components/ui';
+import { Button, EmptyState, Note, Screen } from '@/components/ui';
 import { useGoBack } from '@/hooks/useGoBack';
 
 export default function ReportThanks() {
   const goBack = useGoBack('/member/today');
   return (
     <Screen
-      backdrop={<Waves />}
       footer={
         <>
           <Note icon="call">If you are in danger, call the police. In Japan, dial 110.</Note>

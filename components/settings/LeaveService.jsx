@@ -19,7 +19,13 @@ export default function LeaveService() {
 
   return (
     <Card style={styles.card}>
-      <ListRow icon="exit-outline" label="Leave Sumire" danger needsConnection onPress={ask} />
+      <ListRow
+        icon="person-remove-outline"
+        label="Leave Sumire"
+        danger
+        needsConnection
+        onPress={ask}
+      />
       <ConfirmDialog
         visible={isAsking}
         title="Leave Sumire?"

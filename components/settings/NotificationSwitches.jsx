@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 
+import PushOffNote from '@/components/notices/PushOffNote';
 import { Card, QueryState, SwitchRow, Text } from '@/components/ui';
+import { useSession } from '@/contexts/SessionContext';
 import { useNotificationTopics } from '@/hooks/useNotificationTopics';
 import { useTopicSwitch } from '@/hooks/useTopicSwitch';
 
@@ -10,9 +12,11 @@ function TopicSwitch({ topic }) {
 }
 
 export default function NotificationSwitches() {
+  const { step } = useSession();
   const query = useNotificationTopics();
   return (
     <Card title="Notifications">
+      {step === 'member' && <PushOffNote />}
       <View>
         <QueryState query={query}>
           {(topics) => topics.map((topic) => <TopicSwitch key={topic.key} topic={topic} />)}

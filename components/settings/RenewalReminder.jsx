@@ -9,9 +9,8 @@ export default function RenewalReminder({ cause }) {
   return (
     <Note tone={renews ? 'warning' : 'accent'} title={`${cause} does not cancel a renewal`}>
       {renews
-        ? `Your membership renews on ${formatDate(membership.currentPeriodEnd)} unless you cancel it separately.`
-        : 'A paid membership has to be cancelled separately.'}{' '}
-      Membership shows how.
+        ? `Your membership renews on ${formatDate(membership.currentPeriodEnd)} unless you cancel it in your app store.`
+        : 'A paid membership renews until it is cancelled in your app store.'}
     </Note>
   );
 }

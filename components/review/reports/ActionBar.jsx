@@ -1,12 +1,14 @@
 import { StyleSheet } from 'react-native';
 
 import { Button, Note, Row, Text } from '@/components/ui';
+import { space } from '@/constants/theme';
 
 import { ACTIONS, wordingOf } from './wording';
 
 /** What the server allows on this report, under word of the last thing that was done. */
 export default function ActionBar({ report, decision, onNext }) {
   const last = report.decisions.at(-1);
+  const isSuspended = report.target.sanction === 'suspended';
   const offered = Object.keys(ACTIONS).filter((action) => report.actions.includes(action));
   return (
     <>
@@ -24,12 +26,12 @@ export default function ActionBar({ report, decision, onNext }) {
         {offered.map((action) => (
           <Button
             key={action}
-            label={ACTIONS[action].label}
+            label={action === 'suspend' && isSuspended ? 'Keep suspended' : ACTIONS[action].label}
             variant={action === 'expel' ? 'danger' : 'secondary'}
             compact
             needsConnection
             onPress={() => decision.choose(action)}
-            style={styles.button}
+            style={[styles.button, offered.length > 3 && styles.twoToALine]}
           />
         ))}
         {onNext && <Button label="Next report" compact onPress={onNext} style={styles.button} />}
@@ -40,4 +42,5 @@ export default function ActionBar({ report, decision, onNext }) {
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1 },
+  twoToALine: { flexBasis: 130, paddingHorizontal: space.xs },
 });

@@ -19,7 +19,7 @@ export default function ProfileEvidence({ evidence: { profile, photoIds, typedAn
     <Card title="Profile">
       <Row wrap>
         {photoIds.map((id, index) => (
-          <View key={id}>
+          <View key={id} style={styles.tile}>
             <ReviewPhoto
               path={profile.photos[index]}
               label={`Photo ${index + 1}`}
@@ -51,6 +51,7 @@ export default function ProfileEvidence({ evidence: { profile, photoIds, typedAn
 }
 
 const styles = StyleSheet.create({
-  photo: { width: 148, height: 185 },
+  tile: { width: '48%', maxWidth: 160 },
+  photo: { width: '100%', aspectRatio: 0.8 },
   onPhoto: { position: 'absolute', top: space.sm, right: space.sm },
 });

@@ -16,9 +16,7 @@ export default function ReportBadges({
     <Row wrap gap={6} style={style}>
       <Badge label={REPORT_REASONS[reason].label} icon="flag-outline" />
       {state !== 'open' && <Badge {...OUTCOMES[state]} />}
-      {state === 'open' && autoSuspended && (
-        <Badge label="Auto-suspended" tone="warning" icon="flash" />
-      )}
+      {autoSuspended && <Badge label="Auto-suspended" tone="warning" icon="flash" />}
       {children}
     </Row>
   );

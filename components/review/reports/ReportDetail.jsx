@@ -23,7 +23,7 @@ const SANCTIONS = {
 };
 
 function Summary({ report }) {
-  const { note, target, autoSuspended } = report;
+  const { note, target } = report;
   return (
     <Card title="Report">
       <ReportBadges report={report}>
@@ -33,11 +33,6 @@ function Summary({ report }) {
       <Fact label="The reporter’s note" color={note ? 'text' : 'quiet'}>
         {note || 'They left no note.'}
       </Fact>
-      {autoSuspended && (
-        <Note tone="warning" icon="flash">
-          This report set off an automatic suspension, as earlier ones had been acted on.
-        </Note>
-      )}
     </Card>
   );
 }

@@ -3,15 +3,15 @@ export const ERASED_NAME = 'Former member';
 
 /** Each kind of content that can be removed, and what removing it does. */
 const CONTENT = {
-  message: { noun: 'a message', effect: 'It is taken out of the chat.' },
-  card_answers: { noun: 'a card’s answers', effect: 'All three answers are taken off the card.' },
-  bio: { noun: 'the bio', effect: 'It is replaced by one written from their answers.' },
-  nickname: { noun: 'the nickname', effect: 'It is replaced by a neutral one.' },
+  message: { noun: 'message', effect: 'It is taken out of the chat.' },
+  card_answers: { noun: 'card’s answers', effect: 'All three answers are taken off the card.' },
+  bio: { noun: 'bio', effect: 'It is replaced by one written from their answers.' },
+  nickname: { noun: 'nickname', effect: 'It is replaced by a neutral one.' },
   typed_answer: {
-    noun: 'a typed answer',
+    noun: 'typed answer',
     effect: 'It also goes from any bio or question card that quotes it.',
   },
-  photo: { noun: 'a photo', effect: 'It is deleted from their profile.' },
+  photo: { noun: 'photo', effect: 'It is deleted from their profile.' },
 };
 
 /** The actions on a report as a whole, mildest first. */
@@ -59,8 +59,8 @@ export function wordingOf({ action, content }) {
     label: 'Remove',
     icon: 'trash-outline',
     danger: true,
-    done: `Removed ${noun}`,
-    question: () => `Remove ${noun}?`,
+    done: `Removed a ${noun}`,
+    question: () => `Remove this ${noun}?`,
     effect: `${effect} The member is told, and this report counts against them. This can’t be undone.`,
   };
 }
