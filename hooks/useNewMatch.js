@@ -16,10 +16,9 @@ export function useNewMatch() {
   const [announced, setAnnounced] = useState([]);
   const [openId, setOpenId] = useState(null);
 
-  const match = matches.find(({ id, state }) => id === openId && state === 'active');
-  const waiting = matches.find(
-    ({ id, state, seen }) => state === 'active' && !seen && !announced.includes(id),
-  );
+  const current = matches.filter((each) => each.state === 'active' && each.partnerAvailable);
+  const match = current.find(({ id }) => id === openId);
+  const waiting = current.find(({ id, seen }) => !seen && !announced.includes(id));
   // The offline cache cannot know what has been seen since it was written.
   if (!match && waiting && isFetchedAfterMount && isSuccess) {
     setAnnounced([...announced, waiting.id]);

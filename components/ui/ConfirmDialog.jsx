@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 
 import { radius, shadows, space } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -6,6 +6,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import Button from './Button';
 import IconTile from './IconTile';
 import Note from './Note';
+import Overlay from './Overlay';
 import Scrim from './Scrim';
 import Text from './Text';
 
@@ -34,13 +35,7 @@ export default function ConfirmDialog({
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={cancel}
-    >
+    <Overlay label={title} onClose={cancel}>
       <KeyboardAvoidingView behavior="padding" style={styles.center}>
         <Scrim onPress={cancel} />
         <View style={[styles.dialog, { backgroundColor: colors.card }]}>
@@ -70,7 +65,7 @@ export default function ConfirmDialog({
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

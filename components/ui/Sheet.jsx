@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Modal, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +8,7 @@ import { radius, sizes, space } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import IconButton from './IconButton';
+import Overlay from './Overlay';
 import Scrim from './Scrim';
 import Text from './Text';
 
@@ -18,23 +20,19 @@ function Handle() {
   return <View style={[styles.handle, { backgroundColor: colors.outline }]} />;
 }
 
-/**
- * A bottom sheet as tall as its content. The Modal around it holds focus and answers the back
- * button and Escape. For typing, use ConfirmDialog, which keeps clear of the keyboard.
- */
+/** As tall as its content. For typing, use ConfirmDialog, which keeps clear of the keyboard. */
 export default function Sheet({ visible, onClose, title, hideTitle, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (visible) Keyboard.dismiss();
+  }, [visible]);
+
   if (!visible) return null;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <GestureHandlerRootView style={styles.fill}>
         <Scrim onPress={onClose} />
         {/* Focus lands here. Inside a sheet that is still rising, it would scroll the page. */}
@@ -70,7 +68,7 @@ export default function Sheet({ visible, onClose, title, hideTitle, children }) 
           </BottomSheet>
         </View>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -4,6 +4,7 @@ import { hashKey, QueryClient } from '@tanstack/react-query';
 
 import { queryKeys } from './queryKeys';
 
+const STORAGE_KEY = 'sumire.offline';
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
 const KEPT_OFFLINE = [queryKeys.me, queryKeys.picks, queryKeys.matches];
@@ -40,12 +41,14 @@ function toStored(query) {
   return { ...query, state };
 }
 
+export const discardOfflineCache = () => AsyncStorage.removeItem(STORAGE_KEY);
+
 export const createOfflineCache = () => ({
   maxAge: WEEK_MS,
   dehydrateOptions: { shouldDehydrateQuery: isKeptOffline, shouldDehydrateMutation: () => false },
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,
-    key: 'sumire.offline',
+    key: STORAGE_KEY,
     throttleTime: 250,
     serialize: ({ clientState, ...rest }) =>
       JSON.stringify({

@@ -54,7 +54,9 @@ test('a single adult goes on to the questions, and is still there after a reload
 test('a member signs in by mailed code, and signing out ends the session', async ({
   sumire,
   open,
+  browsers,
 }) => {
+  browsers.expectNetworkError(/401/);
   const her = await sumire.member();
   await sumire.member({ gender: 'man', nickname: 'Haruto' });
   const page = await open(null);

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 
 import { refuse, staySilent } from '@/test/screens/fakeServer';
-import { buildMatch, buildMe } from '@/test/screens/fixtures';
+import { buildMatch, buildMe, buildPicks } from '@/test/screens/fixtures';
 import { passTime, renderApp, storedToken } from '@/test/screens/renderApp';
 
 const expectPath = (app, path) => waitFor(() => expect(app.getPathname()).toBe(path));
@@ -32,6 +32,20 @@ test('an unknown address offers the way home', async () => {
   const { app } = await renderApp({ url: '/nowhere' });
   fireEvent.press(await screen.findByRole('button', { name: 'Back to Sumire' }));
   await expectPath(app, '/member/today');
+});
+
+test('a screen that throws gives way to an apology, and the app can start again', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const broken = buildPicks(['Hana']);
+  delete broken.picks[0].profile.area;
+  const { server } = await renderApp({ routes: { 'GET /picks/today': broken } });
+  await passTime(1000);
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  logged.mockRestore();
+
+  server.routes['GET /picks/today'] = buildPicks(['Hana']);
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  expect(await screen.findByRole('heading', { name: 'Hana, 29' })).toBeOnTheScreen();
 });
 
 test('a 401 leads to Welcome and leaves nothing on the device', async () => {
