@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { datesApi } from '@/src/api/dates';
@@ -38,9 +38,7 @@ export function useDatePlan(match, options) {
     queryKey: ['restaurants', search],
     queryFn: () => datesApi.restaurants(search),
     enabled: !timeError,
-    placeholderData: keepPreviousData,
   });
-  const isListCurrent = !timeError && !restaurants.isPlaceholderData;
   const chosen = restaurants.data?.find(
     ({ placeId, openNow }) => placeId === plan.placeId && openNow !== false,
   );
@@ -57,6 +55,6 @@ export function useDatePlan(match, options) {
     if (sending.isError) sending.reset();
   }
 
-  const isReady = isListCurrent && Boolean(chosen);
+  const isReady = !timeError && Boolean(chosen);
   return { ...plan, startAt, timeError, restaurants, chosen, isReady, change, sending };
 }

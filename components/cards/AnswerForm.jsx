@@ -24,7 +24,14 @@ export default function AnswerForm({ match, card, maxLength }) {
     if (isTyping || refusal) scrollRef.current?.scrollToEnd({ animated: false });
   }, [isTyping, refusal]);
 
-  if (!draft) return <Screen back={matchPath(match)} backdrop={<Waves />} />;
+  const frame = {
+    back: matchPath(match),
+    title: addressOf(card, match.partner),
+    trailing: <Avatar profile={match.partner} size={sizes.touch} />,
+    backdrop: <Waves />,
+    scrollRef,
+  };
+  if (!draft) return <Screen {...frame} />;
 
   const { step, ready } = draft;
   const stepsLeft = card.questions.length - 1 - step;
@@ -71,12 +78,8 @@ export default function AnswerForm({ match, card, maxLength }) {
 
   return (
     <Screen
-      back={matchPath(match)}
-      title={addressOf(card, match.partner)}
+      {...frame}
       subtitle={`Question ${step + 1} of ${card.questions.length}`}
-      trailing={<Avatar profile={match.partner} size={sizes.touch} />}
-      backdrop={<Waves />}
-      scrollRef={scrollRef}
       footer={footer}
       contentStyle={isTyping ? styles.tight : styles.roomy}
     >
@@ -95,6 +98,7 @@ export default function AnswerForm({ match, card, maxLength }) {
         value={draft.answer}
         error={refusal}
         onChangeText={draft.write}
+        inputStyle={isTyping && styles.shortInput}
       />
     </Screen>
   );
@@ -103,5 +107,6 @@ export default function AnswerForm({ match, card, maxLength }) {
 const styles = StyleSheet.create({
   roomy: { gap: space.xl },
   tight: { gap: space.md, paddingBottom: 0 },
+  shortInput: { minHeight: 76 },
   forward: { flex: 1 },
 });

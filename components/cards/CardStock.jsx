@@ -9,17 +9,18 @@ export default function CardStock({ corner = radius.sheet, style, children }) {
   const { colors } = useTheme();
   const inset = corner / 3;
   return (
-    <LinearGradient
-      colors={gradients.questionCard}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={[styles.stock, { borderRadius: corner }, style]}
-    >
+    <View style={[styles.stock, { borderRadius: corner }, style]}>
+      <LinearGradient
+        colors={gradients.questionCard}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={StyleSheet.absoluteFill}
+      />
       <View
         style={[styles.rule, { inset, borderRadius: corner - inset, borderColor: colors.gold }]}
       />
       {children}
-    </LinearGradient>
+    </View>
   );
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import NothingToDo from '@/components/matches/NothingToDo';
 import withMatch from '@/components/matches/withMatch';
-import { Button, Note, QueryState, Screen, Text, Waves } from '@/components/ui';
+import { Button, Note, QueryState, Row, Screen, Text, Waves } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useCardDraft } from '@/hooks/useCardDraft';
 import { matchPath } from '@/src/utils/matches';
@@ -32,25 +32,24 @@ function DraftScreen({ match }) {
   const footer = card && (
     <>
       {error && <Note tone="error">{error.message}</Note>}
-      <Button
-        label="Send this card"
-        icon="paper-plane"
-        needsConnection
-        busy={isOnItsWay}
-        disabled={regenerate.isPending}
-        onPress={() => send.mutate(card.id)}
-      />
-      <Button
-        label={card.regenerated ? 'New questions used' : 'New questions, once'}
-        icon="shuffle"
-        variant="plain"
-        compact
-        needsConnection
-        busy={regenerate.isPending}
-        disabled={card.regenerated || isOnItsWay}
-        onPress={() => regenerate.mutate(card.id)}
-        style={styles.regenerate}
-      />
+      <Row>
+        <Button
+          label="New questions"
+          variant="secondary"
+          needsConnection
+          disabled={card.regenerated || regenerate.isPending || isOnItsWay}
+          onPress={() => regenerate.mutate(card.id)}
+        />
+        <Button
+          label="Send"
+          icon="paper-plane"
+          needsConnection
+          busy={isOnItsWay}
+          disabled={regenerate.isPending}
+          onPress={() => send.mutate(card.id)}
+          style={styles.send}
+        />
+      </Row>
     </>
   );
 
@@ -58,6 +57,7 @@ function DraftScreen({ match }) {
     <Screen
       back={matchPath(match)}
       title="Question card"
+      subtitle="Only you can see this draft"
       backdrop={<Waves />}
       footer={footer}
       contentStyle={styles.table}
@@ -73,8 +73,10 @@ function DraftScreen({ match }) {
             >
               <QuestionCard card={card} partner={partner} caption="Written from their profile" />
             </DealtCard>
-            <Text variant="caption" color="secondary" centered>
-              Only you can see this card until you send it.
+            <Text aria-live="polite" variant="caption" color="secondary" centered>
+              {regenerated
+                ? 'That was your one swap for this card.'
+                : 'Not quite right? You can swap all three, once.'}
             </Text>
           </>
         )}
@@ -87,5 +89,5 @@ export default withMatch(DraftScreen);
 
 const styles = StyleSheet.create({
   table: { justifyContent: 'center', gap: space.gutter },
-  regenerate: { marginVertical: -space.xs },
+  send: { flex: 1 },
 });

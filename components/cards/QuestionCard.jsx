@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Row, Text } from '@/components/ui';
 import { fonts, space } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useShortScreen } from '@/hooks/useShortScreen';
 
 import CardFace from './CardFace';
 import { addressOf } from './wording';
@@ -10,8 +11,11 @@ import { addressOf } from './wording';
 /** A card that has no answers yet: whom it is for or from, and its three tagged questions. */
 export default function QuestionCard({ card, partner, caption }) {
   const { colors } = useTheme();
+  const isShort = useShortScreen();
+  const gap = isShort ? 10 : space.lg;
+
   return (
-    <CardFace>
+    <CardFace style={[{ gap }, isShort && styles.short]}>
       <Row gap={space.md}>
         <Avatar profile={partner} size={40} />
         <View style={styles.address}>
@@ -23,18 +27,18 @@ export default function QuestionCard({ card, partner, caption }) {
           </Text>
         </View>
       </Row>
-      <View role="list" aria-label="Questions" style={styles.questions}>
+      <View role="list" aria-label="Questions" style={{ gap }}>
         {card.questions.map((question, index) => (
           <View
             key={index}
             accessible
             role="listitem"
-            style={[styles.question, { borderColor: colors.glass }]}
+            style={[styles.question, { paddingTop: gap, borderColor: colors.glass }]}
           >
             <Text variant="eyebrow" color="gold">
               {card.tags[index]}
             </Text>
-            <Text color="onDark" style={styles.words}>
+            <Text variant={isShort ? 'small' : 'body'} color="onDark" style={styles.words}>
               {question}
             </Text>
           </View>
@@ -46,7 +50,7 @@ export default function QuestionCard({ card, partner, caption }) {
 
 const styles = StyleSheet.create({
   address: { flex: 1 },
-  questions: { gap: space.lg, paddingBottom: space.xs },
-  question: { gap: 6, paddingTop: space.lg, borderTopWidth: 1 },
+  short: { padding: space.gutter },
+  question: { gap: space.xs, borderTopWidth: 1 },
   words: { fontFamily: fonts.medium },
 });

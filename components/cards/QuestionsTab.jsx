@@ -36,11 +36,13 @@ export default function QuestionsTab({ match, children }) {
                 <CardHistory cards={cards} partner={partner} />
               </>
             ) : (
-              <EmptyState
-                picture={<CardFan />}
-                title="Skip the small talk"
-                message={`We’ll write three questions just for ${partner.nickname}. The answers give you something to talk about on the date.`}
-              />
+              match.partnerAvailable && (
+                <EmptyState
+                  picture={<CardFan />}
+                  title="Skip the small talk"
+                  message={`We’ll write three questions just for ${partner.nickname}. The answers become topics for your date.`}
+                />
+              )
             )
           }
         </QueryState>
@@ -49,6 +51,7 @@ export default function QuestionsTab({ match, children }) {
         <Button
           label={next.label}
           icon={next.icon}
+          variant={match.proposal?.can.reply ? 'secondary' : 'primary'}
           needsConnection
           onPress={() => router.navigate(matchPath(match, next.screen))}
           style={styles.next}

@@ -33,7 +33,13 @@ export default function CallOffButton({ match }) {
 
   return (
     <>
-      <Button label={label} variant="plain" needsConnection onPress={() => setAsking(true)} />
+      <Button
+        label={label}
+        variant="secondary"
+        compact
+        needsConnection
+        onPress={() => setAsking(true)}
+      />
       <ConfirmDialog
         {...wording}
         danger

@@ -57,11 +57,11 @@ function DateScreen({ match }) {
         <NoTableNote isAgreed={isAgreed} isSample={proposal.restaurant.sample} />
       )}
       <DatePlanCard match={match} />
-      <DateTopics match={match} />
       {(proposal.can.withdraw || proposal.can.cancel) && (
         // A question about withdrawing must not turn into one about cancelling while it is open.
         <CallOffButton key={proposal.can.withdraw} match={match} />
       )}
+      <DateTopics match={match} />
     </Screen>
   );
 }

@@ -29,11 +29,9 @@ export default function ProposalForm({ match, options }) {
   const footer = (
     <>
       {sending.error && <Note tone="error">{sending.error.message}</Note>}
-      {plan.isReady && (
-        <Text variant="caption" color="secondary" centered>
-          {chosen.name} · {start.text}
-        </Text>
-      )}
+      <Text variant="caption" color="secondary" centered>
+        {plan.isReady ? `${chosen.name} · ${start.text}` : 'Choose a time, then a restaurant.'}
+      </Text>
       <Button
         label="Send proposal"
         icon="paper-plane"

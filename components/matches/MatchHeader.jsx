@@ -23,6 +23,7 @@ export default function MatchHeader({ match }) {
       subtitle={
         expiry ? timeLeft : `Date: ${formatDay(proposal.startAt, proposal.restaurant.timeZone)}`
       }
+      // Screen readers run on from this label into the name and the time left.
       leading={<Avatar profile={partner} size={sizes.touch} label="Profile of" />}
       onPressTitle={() => router.navigate(matchPath(match, 'profile'))}
       trailing={<MatchMenu match={match} />}

@@ -1,6 +1,6 @@
 const CARD_TURNS = {
-  answer: 'Your turn: three questions for you',
-  wait: 'Their turn to answer your card',
+  answer: 'Your turn to answer a card',
+  wait: 'Their turn to answer',
   start: 'Send your first question card',
   send: 'Answers are in. Send another?',
 };
@@ -8,7 +8,7 @@ const CARD_TURNS = {
 /** One line on whose turn it is, with the most pressing thing first. */
 export function nextMove({ partnerAvailable, proposal, cardTurn, unreadCount, can }) {
   if (!partnerAvailable) return 'Not available right now';
-  if (proposal?.can.reply) return 'Your turn: you’re invited on a date';
+  if (proposal?.can.reply) return 'Your turn: you’re invited';
   if (proposal?.state === 'booking_failed') return 'Booking failed. Pick another place';
   if (cardTurn === 'answer') return CARD_TURNS.answer;
   if (unreadCount > 0 && can.chat) return unreadCount === 1 ? 'New message' : 'New messages';

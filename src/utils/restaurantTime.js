@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 
-import { deviceTimeZone, formatDay, formatTime } from './dates';
+import { formatDay, formatTime } from './dates';
 
 // A date is chosen and shown by the restaurant's clock, wherever the phone is.
 
@@ -22,7 +22,7 @@ const dayAndTime = (instant, zone) => `${formatDay(instant, zone)}, ${formatTime
  */
 export function describeInstant(instant, zone) {
   const there = dayAndTime(instant, zone);
-  const here = dayAndTime(instant, deviceTimeZone());
+  const here = dayAndTime(instant);
   if (there === here) return { text: there };
 
   const zoneName = `${zone.split('/').at(-1).replaceAll('_', ' ')} time`;
