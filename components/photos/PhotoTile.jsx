@@ -49,7 +49,7 @@ export default function PhotoTile({ label, path, uri, caption, invalid, busy, st
         />
       ) : (
         <View style={[styles.corner, scrim]}>
-          <Icon name="pencil" size={14} color="onDark" />
+          <Icon name="ellipsis-horizontal" size={14} color="onDark" />
         </View>
       )}
     </Touchable>

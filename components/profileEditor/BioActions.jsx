@@ -37,7 +37,7 @@ export default function BioActions({ bioEdited }) {
         <Button
           compact
           variant="secondary"
-          icon="pencil"
+          icon="create-outline"
           label="Edit"
           aria-label="Edit bio"
           onPress={() => router.push('/account/profile/bio')}

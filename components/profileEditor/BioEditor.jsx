@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import DiscardGuard from '@/components/navigation/DiscardGuard';
 import { Button, Field, Screen } from '@/components/ui';
+import { useKeyboardShown } from '@/hooks/useKeyboardShown';
 import { useSaveAndReturn } from '@/hooks/useSaveAndReturn';
 import { profileApi } from '@/src/api/profile';
 import { countCharacters } from '@/src/utils/characters';
@@ -11,6 +13,13 @@ export default function BioEditor({ own: { profile }, questionnaire: { limits } 
   const saving = useSaveAndReturn(profileApi.editBio, 'Your bio is saved.');
   const text = typed ?? profile.bio;
   const isChanged = text !== profile.bio;
+  // A shorter box keeps the counter in sight above the keyboard.
+  const rows = useKeyboardShown() ? 7 : 12;
+
+  function save() {
+    Keyboard.dismiss();
+    saving.mutate(text);
+  }
 
   return (
     <Screen
@@ -22,7 +31,7 @@ export default function BioEditor({ own: { profile }, questionnaire: { limits } 
           busy={saving.isPending}
           disabled={!isChanged || countCharacters(text) > limits.bio}
           needsConnection
-          onPress={() => saving.mutate(text)}
+          onPress={save}
         />
       }
     >
@@ -30,7 +39,7 @@ export default function BioEditor({ own: { profile }, questionnaire: { limits } 
         label="Your bio"
         hideLabel
         multiline
-        rows={12}
+        rows={rows}
         autoFocus
         value={text}
         limit={limits.bio}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import SettingsButton from '@/components/navigation/SettingsButton';
 import ProfileView from '@/components/profile/ProfileView';
-import { Card, ListRow, Note, QueryState, Screen } from '@/components/ui';
+import { Button, Card, ListRow, Note, QueryState, Screen } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useSession } from '@/contexts/SessionContext';
 import { useOwnProfile } from '@/hooks/useOwnProfile';
@@ -24,8 +24,18 @@ export default function OwnProfile() {
         {({ profile, bioEdited }) => (
           <>
             {profile.photos.length === 0 && (
-              <Note tone="warning" title="Your profile has no photo">
-                Add one under Edit photos, so that people can see who they’d be meeting.
+              <Note
+                tone="warning"
+                title="Your profile has no photo"
+                action={
+                  <Button
+                    compact
+                    label="Add a photo"
+                    onPress={() => router.push('/account/profile/photos')}
+                  />
+                }
+              >
+                People like to see who they’d be meeting.
               </Note>
             )}
             <ProfileView profile={profile} bioActions={<BioActions bioEdited={bioEdited} />}>

@@ -36,7 +36,7 @@ export default function Reveal() {
               <BioActions bioEdited={bioEdited} />
             </BioSpotlight>
             <Text variant="small" color="secondary" centered>
-              This is how others will see you, once you’re approved.
+              This is how others will see you.
             </Text>
             <ProfileView profile={{ ...profile, bio: null }} />
             <EditLinks />

@@ -8,9 +8,10 @@ import { useWizardPlace } from '@/hooks/useWizardPlace';
 import { haptics } from '@/src/utils/haptics';
 
 import ChoiceStep from './ChoiceStep';
+import HobbyTrail from './HobbyTrail';
 import PhotosStep, { PHOTOS_STEP } from './PhotosStep';
 import ProgressHeader from './ProgressHeader';
-import { changesFor, isAbout, poseQuestions } from './questions';
+import { changesFor, hobbyQuestions, isAbout, poseQuestions } from './questions';
 import RulesStep from './RulesStep';
 import TextStep from './TextStep';
 
@@ -67,7 +68,9 @@ export default function Wizard({ own, questionnaire }) {
     );
   }
 
-  const failure = saving.error && !saving.error.field && (
+  // Refused text is explained under its own field.
+  const isRefusal = steps.some((other) => other.kind === 'text' && isAbout(saving.error, other));
+  const failure = saving.error && !isRefusal && (
     <Note
       tone="error"
       title="Not saved yet, but nothing is lost"
@@ -91,17 +94,21 @@ export default function Wizard({ own, questionnaire }) {
         submitLabel="Continue"
         footer={failure}
         onDraft={(changes) => setDrafts({ ...drafts, ...changes })}
-        onAnswer={(text) => save(changesFor(step, text, answers), moveOn)}
+        onAnswer={(text) =>
+          text === step.answer ? moveOn() : save(changesFor(step, text, answers), moveOn)
+        }
       />
     );
   }
 
+  const hobbies = hobbyQuestions(steps);
   const isRevisit = Boolean(step.chosen) && !isLeaving;
   return (
     <ChoiceStep
       key={step.key}
       header={header}
       question={step}
+      below={hobbies.includes(step) && <HobbyTrail questions={hobbies} />}
       footer={failure || (isRevisit && <Button label="Continue" onPress={moveOn} />)}
       onAnswer={(option) => {
         choose(changesFor(step, option, answers));

@@ -11,8 +11,20 @@ const GENDER_ICONS = { woman: 'female', man: 'male' };
 function aboutYou({ genders, limits }) {
   const options = genders.map((gender) => ({ ...gender, icon: GENDER_ICONS[gender.key] }));
   return [
-    { key: 'gender', kind: 'choice', prompt: 'Which describes you?', options },
-    { key: 'seekingGender', kind: 'choice', prompt: 'Who would you like to meet?', options },
+    {
+      key: 'gender',
+      kind: 'choice',
+      prompt: 'Which describes you?',
+      hint: 'One tap moves on, and you can always come back.',
+      options,
+    },
+    {
+      key: 'seekingGender',
+      kind: 'choice',
+      prompt: 'Who would you like to meet?',
+      hint: 'Your five picks a day will be looking for someone like you, too.',
+      options,
+    },
     {
       key: 'nickname',
       kind: 'text',
@@ -25,10 +37,13 @@ function aboutYou({ genders, limits }) {
 }
 
 function poseChoice(question, answers) {
-  const taken = question.key === 'cuisineSecond' && answers.cuisineFirst;
-  const options = question.options.filter(({ key }) => key !== taken);
+  const taken =
+    question.key === 'cuisineSecond' &&
+    question.options.find(({ key }) => key === answers.cuisineFirst);
+  const hint = taken ? `Your second choice, after ${taken.label}.` : question.hint;
+  const options = question.options.filter((option) => option !== taken);
   const chosen = options.find(({ key }) => key === answers[question.key]);
-  return { ...question, options, chosen, answer: chosen?.label };
+  return { ...question, hint, options, chosen, answer: chosen?.label };
 }
 
 function poseText(question, { answer, drafts, draftKey = question.key }) {
@@ -37,9 +52,9 @@ function poseText(question, { answer, drafts, draftKey = question.key }) {
 
 /** Each hobby keeps its own text, so that a novel never turns into a favourite film. */
 function poseFavourite(question, { questions, answers, drafts }) {
-  const hobbies = questions
-    .map(({ key, options }) => options?.find((option) => option.key === answers[key]))
-    .filter((option) => question.byHobby[option?.key]);
+  const hobbies = hobbyQuestions(questions).flatMap(
+    (choice) => poseChoice(choice, answers).chosen ?? [],
+  );
   // An evening's novel, dish or series is the easiest favourite to name.
   const hobby = [drafts.favouriteOf, answers.favouriteOf, answers.evening].find((wanted) =>
     hobbies.some(({ key }) => key === wanted),
@@ -78,6 +93,12 @@ export function changesFor({ key, hobby }, value, answers) {
     return { cuisineFirst: value, cuisineSecond: answers.cuisineFirst };
   }
   return { [key]: value };
+}
+
+/** The questions whose options are hobbies. */
+export function hobbyQuestions(questions) {
+  const { byHobby } = questions.find((question) => question.byHobby);
+  return questions.filter(({ options }) => options?.some(({ key }) => byHobby[key]));
 }
 
 export const isAbout = (error, { key }) => error?.field === `answers.${key}`;

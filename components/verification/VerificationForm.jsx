@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import DiscardGuard from '@/components/navigation/DiscardGuard';
 import { Button, Note, Screen, Text } from '@/components/ui';
@@ -16,6 +16,7 @@ async function sendApplication(idSides) {
 
 /** Both checks. The ID stays on the device until the application is submitted. */
 export default function VerificationForm({ application, ...frame }) {
+  const scrollRef = useRef(null);
   const [typedUrl, setTypedUrl] = useState(null);
   const [idSides, setIdSides] = useState({});
   const [hasTried, setTried] = useState(false);
@@ -28,15 +29,22 @@ export default function VerificationForm({ application, ...frame }) {
     (!idSides.front && 'Add a photo of the front of your ID first.');
   const problem = (hasTried && missing) || error?.message;
 
+  function showWhatIsMissing() {
+    haptics.error();
+    if (isLinked) scrollRef.current.scrollToEnd();
+    else scrollRef.current.scrollTo({ y: 0 });
+  }
+
   function submit() {
     setTried(true);
-    if (missing) haptics.error();
+    if (missing) showWhatIsMissing();
     else mutate(idSides);
   }
 
   return (
     <Screen
       {...frame}
+      scrollRef={scrollRef}
       footer={
         <>
           {Boolean(problem) && <Note tone="error">{problem}</Note>}
