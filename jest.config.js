@@ -11,4 +11,5 @@ const project = (platform) => ({
   },
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+// On a cold cache, the first test of a run waits for Babel to compile the whole app.
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 300_000 };

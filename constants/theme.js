@@ -104,6 +104,6 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32
 
 export const radius = { tile: 12, field: 14, card: 20, sheet: 24, header: 28, pill: 999 };
 
-export const sizes = { touch: 44, column: 560, wideColumn: 1120 };
+export const sizes = { touch: 44, narrowColumn: 440, column: 560, wideColumn: 1120 };
 
 export const motion = { duration: 220 };

@@ -33,11 +33,11 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
                 ]}
               >
                 <Icon name={selected ? icon : `${icon}-outline`} size={23} color={ink} />
-                <CountBadge count={tabBarBadge} style={styles.badge} />
               </View>
               <Text variant="caption" color={ink} maxFontSizeMultiplier={1.3}>
                 {title}
               </Text>
+              <CountBadge count={tabBarBadge} style={styles.badge} />
             </Touchable>
           );
         })}
@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  badge: { position: 'absolute', top: -3, left: 31 },
+  badge: { position: 'absolute', top: 3, left: '50%', marginLeft: 6 },
 });

@@ -42,6 +42,7 @@ export default function Deck({ picks, refreshAt, eyebrow, compact, onOpen }) {
 
   return (
     <Screen
+      narrow
       {...heading}
       trailing={<Petals picks={picks} size={compact ? 36 : 48} />}
       footer={<DecisionButtons paused={!isSettled} onDecide={(action) => decide(top, action)} />}

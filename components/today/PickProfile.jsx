@@ -52,6 +52,7 @@ export default function PickProfile() {
 
   return (
     <Screen
+      narrow
       back={goBack}
       title={profile.nickname}
       trailing={!look && <TimeLeftBadge until={query.data.refreshAt} tone="accent" />}

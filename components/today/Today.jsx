@@ -1,21 +1,19 @@
 import { router } from 'expo-router';
-import { useWindowDimensions } from 'react-native';
 
 import { EmptyState, QueryState, Screen } from '@/components/ui';
 import { usePicks } from '@/hooks/usePicks';
+import { useShortScreen } from '@/hooks/useShortScreen';
 import { formatDay, fromCalendarDate } from '@/src/utils/dates';
 
 import DayDone from './DayDone';
 import Deck from './Deck';
 import NextRefresh from './NextRefresh';
 
-const SHORT_SCREEN = 700;
-
 const openPick = (pick) => router.navigate(`/member/pick/${pick.id}`);
 
 export default function Today() {
   const query = usePicks();
-  const compact = useWindowDimensions().height < SHORT_SCREEN;
+  const compact = useShortScreen();
   const today = query.data;
   const eyebrow = today && formatDay(fromCalendarDate(today.day));
 
@@ -24,7 +22,7 @@ export default function Today() {
   }
 
   return (
-    <Screen eyebrow={eyebrow ?? 'Sumire'} title="Today">
+    <Screen narrow eyebrow={eyebrow ?? 'Sumire'} title="Today">
       <QueryState query={query}>
         {({ picks, refreshAt }) =>
           picks.length > 0 ? (

@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, space } from '@/constants/theme';
 
 /** Gutters on a phone; a centred column of readable width on a laptop. */
-export default function Column({ wide, style, ...props }) {
-  return <View style={[styles.column, wide && styles.wide, style]} {...props} />;
+export default function Column({ narrow, wide, style, ...props }) {
+  return (
+    <View style={[styles.column, narrow && styles.narrow, wide && styles.wide, style]} {...props} />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -14,5 +16,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: space.gutter,
   },
+  narrow: { maxWidth: sizes.narrowColumn },
   wide: { maxWidth: sizes.wideColumn },
 });

@@ -23,6 +23,7 @@ export default function Field({
   onFocus,
   onBlur,
   style,
+  inputStyle,
   ...props
 }) {
   const { colors } = useTheme();
@@ -65,6 +66,7 @@ export default function Field({
           styles.input,
           multiline && styles.multiline,
           { color: colors.text },
+          inputStyle,
         ]}
         {...props}
       />

@@ -19,6 +19,7 @@ export default function Header({
   back,
   leading,
   trailing,
+  narrow,
   wide,
   onGradient,
   onPressTitle,
@@ -27,7 +28,11 @@ export default function Header({
   const insets = useSafeAreaInsets();
   const Title = onPressTitle ? Touchable : View;
   return (
-    <Column wide={wide} style={[styles.header, { paddingTop: insets.top + space.md }]}>
+    <Column
+      narrow={narrow}
+      wide={wide}
+      style={[styles.header, { paddingTop: insets.top + space.md }]}
+    >
       {back && <BackButton back={back} variant={onGradient ? 'onGradient' : 'outlined'} />}
       <Title
         aria-label={titleLabel}

@@ -19,6 +19,7 @@ export default function Screen({
   footer,
   scroll = true,
   scrollRef,
+  narrow,
   wide,
   contentStyle,
   children,
@@ -26,13 +27,14 @@ export default function Screen({
 }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const width = { narrow, wide };
   const bodyInset = { paddingBottom: footer ? 0 : insets.bottom };
 
   return (
     <View role="main" style={[styles.fill, { backgroundColor: colors.page }]}>
       {backdrop}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {header ?? <Header wide={wide} {...headerProps} />}
+        {header ?? <Header {...width} {...headerProps} />}
         <OfflineBanner />
         {scroll ? (
           <ScrollView
@@ -42,17 +44,17 @@ export default function Screen({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.grow, bodyInset]}
           >
-            <Column wide={wide} style={[styles.grow, styles.body, styles.scrolled, contentStyle]}>
+            <Column {...width} style={[styles.grow, styles.body, styles.scrolled, contentStyle]}>
               {children}
             </Column>
           </ScrollView>
         ) : (
-          <Column wide={wide} style={[styles.fill, styles.body, bodyInset, contentStyle]}>
+          <Column {...width} style={[styles.fill, styles.body, bodyInset, contentStyle]}>
             {children}
           </Column>
         )}
         {footer && (
-          <Column wide={wide} style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>
+          <Column {...width} style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>
             {footer}
           </Column>
         )}
