@@ -7,6 +7,7 @@ import { radius, space, typography } from '@/constants/theme';
 import { useConnection } from '@/contexts/ConnectionContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useChatDraft } from '@/hooks/useChatDraft';
+import { useKeyboardShown } from '@/hooks/useKeyboardShown';
 import { countCharacters } from '@/src/utils/characters';
 
 import ChatHint from './ChatHint';
@@ -14,26 +15,22 @@ import ChatHint from './ChatHint';
 const LIMIT = 1000;
 const HEIGHT = 48;
 
-export default function Composer({ store, hint, onSent }) {
+export default function Composer({ store, hint }) {
   const { colors } = useTheme();
   const { isOffline } = useConnection();
   const { text, refusal } = useChatDraft(store);
+  const isKeyboardShown = useKeyboardShown();
   const [focused, setFocused] = useState(false);
   const count = countCharacters(text);
   const error = count > LIMIT ? `That’s ${count} characters. Please keep it to ${LIMIT}.` : refusal;
   const canSend = count > 0 && count <= LIMIT && !isOffline;
-
-  function send() {
-    store.sendDraft();
-    onSent();
-  }
 
   // In a browser Enter sends, unless it is confirming a word of Japanese input.
   function sendOnEnter(event) {
     const { key, shiftKey, isComposing, keyCode } = event.nativeEvent;
     if (key !== 'Enter' || shiftKey || isComposing || keyCode === 229) return;
     event.preventDefault();
-    if (canSend) send();
+    if (canSend) store.sendDraft();
   }
 
   return (
@@ -43,7 +40,9 @@ export default function Composer({ store, hint, onSent }) {
           {error}
         </ChatHint>
       )}
-      {Boolean(hint) && !error && <ChatHint icon="lock-closed">{hint}</ChatHint>}
+      {Boolean(hint) && !error && !isKeyboardShown && (
+        <ChatHint icon="lock-closed">{hint}</ChatHint>
+      )}
       <Row style={styles.composer}>
         <TextInput
           multiline
@@ -65,7 +64,7 @@ export default function Composer({ store, hint, onSent }) {
           label="Send message"
           variant="primary"
           disabled={!canSend}
-          onPress={send}
+          onPress={store.sendDraft}
           style={styles.send}
         />
       </Row>

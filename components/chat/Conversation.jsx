@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryState } from '@/components/ui';
@@ -16,7 +15,6 @@ export default function Conversation({ match }) {
   const { colors } = useTheme();
   const { isOffline } = useConnection();
   const { store, query, earlier } = useChat(match.id);
-  const listRef = useRef(null);
   const { nickname } = match.partner;
   const hasMessages = query.data?.length > 0;
 
@@ -40,13 +38,7 @@ export default function Conversation({ match }) {
           }
         >
           {(rows) => (
-            <MessageList
-              ref={listRef}
-              rows={rows}
-              nickname={nickname}
-              store={store}
-              earlier={earlier}
-            />
+            <MessageList rows={rows} nickname={nickname} store={store} earlier={earlier} />
           )}
         </QueryState>
       </View>
@@ -62,7 +54,6 @@ export default function Conversation({ match }) {
             !match.partnerPaid &&
             `${nickname} can’t read chat yet. Messages wait until they subscribe.`
           }
-          onSent={() => listRef.current?.scrollToEnd({ animated: false })}
         />
       ) : (
         <ChatHint icon="pause-circle">Chat is paused while {nickname} is unavailable.</ChatHint>

@@ -1,25 +1,19 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useRef } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui';
+import { useFollowEnd } from '@/hooks/useFollowEnd';
 
 import MessageRow from './MessageRow';
 
-/** Within this share of its height from the end, the list follows the conversation. */
-const NEAR_END = 0.25;
-
-const FROM_THE_END = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: NEAR_END,
-  // An animation still under way would leave the list too far up to follow the next message.
-  animateAutoScrollToBottom: false,
-};
+const FROM_THE_END = { startRenderingFromBottom: true };
 
 const keyOf = (row) => row.key;
 
-export default function MessageList({ ref, rows, nickname, store, earlier }) {
-  const isNearEnd = useRef(true);
+export default function MessageList({ rows, nickname, store, earlier }) {
+  const last = rows.at(-1);
+  const { listRef, onScroll, follow } = useFollowEnd(last.isOwn && last.key);
   const renderRow = useCallback(
     ({ item }) => (
       <MessageRow row={item} nickname={nickname} onRetry={store.deliver} onDelete={store.discard} />
@@ -31,20 +25,10 @@ export default function MessageList({ ref, rows, nickname, store, earlier }) {
     if (earlier && !earlier.isPending) earlier.mutate();
   }
 
-  function notePosition({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-    const below = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    isNearEnd.current = below <= layoutMeasurement.height * NEAR_END;
-  }
-
-  // The keyboard or a growing composer would otherwise cover the latest messages.
-  function keepEndInView() {
-    if (isNearEnd.current) ref.current.getNativeScrollRef()?.scrollToEnd({ animated: false });
-  }
-
   return (
-    <View style={styles.fill} onLayout={keepEndInView}>
+    <View style={styles.fill} onLayout={follow}>
       <FlashList
-        ref={ref}
+        ref={listRef}
         role="region"
         aria-label="Messages"
         tabIndex={0}
@@ -52,7 +36,8 @@ export default function MessageList({ ref, rows, nickname, store, earlier }) {
         keyExtractor={keyOf}
         renderItem={renderRow}
         maintainVisibleContentPosition={FROM_THE_END}
-        onScroll={notePosition}
+        onContentSizeChange={follow}
+        onScroll={onScroll}
         onStartReached={fetchEarlier}
         onStartReachedThreshold={1}
         keyboardShouldPersistTaps="handled"

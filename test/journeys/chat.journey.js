@@ -125,7 +125,10 @@ test('a member subscribes, then chats across drops and a restart', async ({
   await expect.poll(async () => (await her.get(path)).unreadCount).toBe(0);
 });
 
-test('a chat of 5,000 messages opens at its end and pages back', async ({ sumire, open }) => {
+test('a chat of 5,000 messages opens at its end, pages back and follows a burst', async ({
+  sumire,
+  open,
+}) => {
   const { her, him, matchId } = await introducedCouple(sumire, BOTH_PAID);
   await sumire.db.Message.bulkCreate(
     Array.from({ length: 5000 }, (_, index) => ({
@@ -149,6 +152,11 @@ test('a chat of 5,000 messages opens at its end and pages back', async ({ sumire
 
   await sendMessage(page, 'Back to today');
   await expect(bubbles(page, 'Back to today')).toBeInViewport({ ratio: 1 });
+
+  const socket = await her.connect();
+  const burst = [...Array(8).fill('A long story. '.repeat(30)), 'The end'];
+  await Promise.all(burst.map((body) => socket.request('message:send', { matchId, body })));
+  await expect(bubbles(page, 'The end')).toBeInViewport({ ratio: 1 });
 });
 
 test('an open chat locks when the paid period ends', async ({ sumire, open }) => {
