@@ -7,7 +7,7 @@ import { usePushRegistration } from '@/hooks/usePushRegistration';
 export default function PushPrompt() {
   const { pushToken, shouldAsk, answer } = usePushPermission();
   usePushRegistration(pushToken);
-  // The Match sheet goes first: iOS shows only one modal at a time.
+  // A new match's sheet goes first.
   const isClear = Boolean(useMatches().data?.every(({ seen }) => seen));
 
   return (
