@@ -6,7 +6,7 @@ import { fonts, gradients, radius, space } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useOwnProfile } from '@/hooks/useOwnProfile';
 
-import { addressOf } from './wording';
+import CardAddress from './CardAddress';
 
 export default function AnsweredCard({ card, partner, caption }) {
   const { colors } = useTheme();
@@ -23,14 +23,7 @@ export default function AnsweredCard({ card, partner, caption }) {
         end={{ x: 1, y: 0 }}
         style={styles.band}
       >
-        <View style={styles.address}>
-          <Text heading variant="strong" color="onDark" numberOfLines={1}>
-            {addressOf(card, partner)}
-          </Text>
-          <Text variant="caption" color="onDarkSoft">
-            {caption}
-          </Text>
-        </View>
+        <CardAddress card={card} partner={partner} caption={caption} />
         <Mark size={28} color="onDarkSoft" />
       </LinearGradient>
       <View style={styles.body}>
@@ -67,7 +60,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
     paddingVertical: space.md,
   },
-  address: { flex: 1 },
   body: { gap: space.gutter, padding: space.gutter },
   exchange: { gap: space.xs },
   question: { fontFamily: fonts.medium },

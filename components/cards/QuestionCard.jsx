@@ -5,8 +5,8 @@ import { fonts, space } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useShortScreen } from '@/hooks/useShortScreen';
 
+import CardAddress from './CardAddress';
 import CardFace from './CardFace';
-import { addressOf } from './wording';
 
 /** A card that has no answers yet: whom it is for or from, and its three tagged questions. */
 export default function QuestionCard({ card, partner, caption }) {
@@ -18,14 +18,7 @@ export default function QuestionCard({ card, partner, caption }) {
     <CardFace style={[{ gap }, isShort && styles.short]}>
       <Row gap={space.md}>
         <Avatar profile={partner} size={40} />
-        <View style={styles.address}>
-          <Text heading variant="strong" color="onDark" numberOfLines={1}>
-            {addressOf(card, partner)}
-          </Text>
-          <Text variant="caption" color="onDarkSoft">
-            {caption}
-          </Text>
-        </View>
+        <CardAddress card={card} partner={partner} caption={caption} />
       </Row>
       <View role="list" aria-label="Questions" style={{ gap }}>
         {card.questions.map((question, index) => (
@@ -49,7 +42,6 @@ export default function QuestionCard({ card, partner, caption }) {
 }
 
 const styles = StyleSheet.create({
-  address: { flex: 1 },
   short: { padding: space.gutter },
   question: { gap: space.xs, borderTopWidth: 1 },
   words: { fontFamily: fonts.medium },

@@ -22,6 +22,7 @@ async function startBooking(sumire, { hers, his, readProposal }) {
   await expect.poll(() => sumire.booking.wasAsked(id)).toBe(true);
 }
 
+/** Banners leave by themselves, so start looking before causing them. */
 const expectBanners = (pages, hasText) =>
   Promise.all(
     pages.map((page) => expect(page.getByRole('alert').filter({ hasText })).toBeVisible()),
@@ -36,8 +37,10 @@ test('acceptance 9: an accepted proposal is confirmed in 30 seconds, with a refe
   const { hers, his, readProposal } = couple;
   await startBooking(sumire, couple);
 
-  await sumire.moveClock(30 * SECOND);
-  await expectBanners([hers, his], 'Your table is booked');
+  await Promise.all([
+    expectBanners([hers, his], 'Your table is booked'),
+    sumire.moveClock(30 * SECOND),
+  ]);
   const [bookingRef] = sumire.booking.tables.keys();
   for (const page of [hers, his]) {
     await expectHeading(page, 'Table confirmed');
@@ -61,8 +64,10 @@ test('acceptance 10: a booking with no reply for 120 seconds fails, and both are
   const { hers, his, readProposal } = couple;
   await startBooking(sumire, couple);
 
-  await sumire.moveClock(120 * SECOND);
-  await expectBanners([hers, his], 'We couldn’t book that table');
+  await Promise.all([
+    expectBanners([hers, his], 'We couldn’t book that table'),
+    sumire.moveClock(120 * SECOND),
+  ]);
   for (const page of [hers, his]) await expectHeading(page, 'Booking failed');
   await expect(hers.getByRole('main').getByText(/^Ren can pick another place/)).toBeVisible();
   const failed = await readProposal();
