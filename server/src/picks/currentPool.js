@@ -56,8 +56,11 @@ const caches = new WeakMap();
 export function currentPool({ db }) {
   if (!caches.has(db)) caches.set(db, { pool: null, snapshot: null, latest: Promise.resolve() });
   const cache = caches.get(db);
-  // Callers take turns, so that an older reading of a member never overwrites a newer one.
   const takeTurn = () => catchUp(db, cache);
-  cache.latest = cache.latest.then(takeTurn, takeTurn);
-  return cache.latest;
+  // Callers take turns, so that an older reading of a member never overwrites a newer one. Each
+  // holds its connection before it queues, or those behind it could hold all there are.
+  return db.transaction(() => {
+    cache.latest = cache.latest.then(takeTurn, takeTurn);
+    return cache.latest;
+  });
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { currentPool } from '../currentPool.js';
-import { addCrowd, holdOpen, openTwoProcesses } from './support.js';
+import { addCrowd, holdOpen, openTwoProcesses, times } from './support.js';
 
 const [ctx, otherCtx] = await openTwoProcesses();
 
@@ -32,4 +32,23 @@ test('a member who is made a reviewer leaves the pool', async () => {
   assert.equal(await isInPool(member), true);
   await otherCtx.db.User.update({ role: 'reviewer' }, { where: { id: member.id } });
   assert.equal(await isInPool(member), false);
+});
+
+test('a caller with no connection does not hold up those who have them all', async () => {
+  const { databasePoolSize } = ctx.settings;
+  let connected = 0;
+  let onAllConnected;
+  const outsider = new Promise((resolve) => (onAllConnected = resolve)).then(() => ({
+    pool: currentPool(ctx),
+  }));
+
+  const pools = await times(databasePoolSize, () =>
+    ctx.db.transaction(async () => {
+      connected += 1;
+      if (connected === databasePoolSize) onAllConnected();
+      await outsider;
+      return currentPool(ctx);
+    }),
+  );
+  assert.deepEqual(new Set(pools), new Set([await (await outsider).pool]));
 });
