@@ -47,6 +47,8 @@ module.exports = defineConfig([
   {
     files: ['server/**', 'dev/**', 'test/**', '*.config.js'],
     languageOptions: { globals: globals.node },
+    // That rule is about Expo's bundler, which never sees these files.
+    rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   { files: ['server/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   {

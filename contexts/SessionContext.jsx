@@ -9,7 +9,7 @@ import { queryKeys } from '@/src/api/queryKeys';
 import { draftStore } from '@/src/services/draftStore';
 import { tokenStore } from '@/src/services/tokenStore';
 
-const SESSION = 'sumire.token';
+export const SESSION_KEY = 'sumire.token';
 
 const meQuery = { queryKey: queryKeys.me, queryFn: accountApi.me };
 
@@ -22,11 +22,11 @@ function createActions(queryClient, setToken) {
     authorise(null);
     setToken(null);
     queryClient.clear();
-    await Promise.all([tokenStore.remove(SESSION), draftStore.clear(), Image.clearDiskCache()]);
+    await Promise.all([tokenStore.remove(SESSION_KEY), draftStore.clear(), Image.clearDiskCache()]);
   }
 
   async function resume() {
-    const token = await tokenStore.read(SESSION);
+    const token = await tokenStore.read(SESSION_KEY);
     if (token) adopt(token);
     else queryClient.clear();
     setToken(token);
@@ -34,7 +34,7 @@ function createActions(queryClient, setToken) {
 
   async function signIn(token) {
     adopt(token);
-    await tokenStore.write(SESSION, token);
+    await tokenStore.write(SESSION_KEY, token);
     // The token and its step take effect together. On a failure the query below asks again.
     const me = await accountApi.me().catch(() => undefined);
     setToken(token);
@@ -71,6 +71,7 @@ export function SessionProvider({ children }) {
       step: token === null ? SIGNED_OUT : me?.step,
       user: me?.user ?? null,
       membership: me?.membership ?? null,
+      limits: me?.limits ?? {},
     };
   }, [actions, token, data, error]);
 
@@ -78,7 +79,7 @@ export function SessionProvider({ children }) {
 }
 
 /**
- * `{ step, user, membership, token, refresh(), signIn(token), signOut(), forget() }`.
+ * `{ step, user, membership, limits, token, refresh(), signIn(token), signOut(), forget() }`.
  * After a cold start from the offline cache, `user` holds only its id until the server answers.
  */
 export const useSession = () => use(SessionContext);

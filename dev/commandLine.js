@@ -24,9 +24,13 @@ export function readOptions(defaults) {
     return { ...defaults, ...Object.fromEntries(given) };
   } catch (error) {
     const usage = entries.map(
-      ([name, value]) => `[--${name}${value === false ? '' : ` ${value}`}]`,
+      ([name, value]) => `[--${name}${value === false ? '' : ` ${value ?? name.toUpperCase()}`}]`,
     );
     console.error(`${error.message}\nOptions: ${usage.join(' ')}`);
     process.exit(2);
   }
 }
+
+/** On standard error, so that results can be piped. */
+export const showProgress = (step) =>
+  console.error(`${process.uptime().toFixed(0).padStart(4)} s  ${step}…`);

@@ -6,7 +6,9 @@ import { registerRootComponent } from 'expo';
 import Root from '../Root.jsx';
 import { billing } from './app/billing.js';
 import { notifier } from './app/notifier.js';
+import { reopenAs, requestedLogin } from './app/testLogin.js';
 
 const DevRoot = () => <Root billing={billing} notifier={notifier} />;
 
-registerRootComponent(DevRoot);
+if (requestedLogin) reopenAs(requestedLogin);
+else registerRootComponent(DevRoot);

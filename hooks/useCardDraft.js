@@ -19,6 +19,7 @@ export function useCardDraft(match) {
     },
   });
   const send = useMatchAction(match.id, {
+    mutationKey: queryKey,
     mutationFn: (cardId) => cardsApi.send(match.id, cardId),
     onSuccess() {
       haptics.success();
@@ -30,7 +31,8 @@ export function useCardDraft(match) {
     queryKey,
     queryFn: () => cardsApi.openDraft(match.id),
     // Asking again once the card has gone would be asking for the next one.
-    enabled: match.can.sendCard && !isOnItsWay,
+    enabled: () =>
+      match.can.sendCard && !isOnItsWay && !queryClient.isMutating({ mutationKey: queryKey }),
     gcTime: 0,
   });
 

@@ -1,17 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
 
 import { useSession } from '@/contexts/SessionContext';
 import { settingsApi } from '@/src/api/settings';
 
 export function useLeave() {
-  const router = useRouter();
-  const { refresh } = useSession();
-  return useMutation({
-    mutationFn: settingsApi.leave,
-    async onSuccess() {
-      await refresh();
-      router.dismissTo('/account/standing');
-    },
-  });
+  const { user, refresh } = useSession();
+  const leaving = useMutation({ mutationFn: settingsApi.leave, onSuccess: refresh });
+  const hasLeft = user?.status === 'left';
+
+  // Only once the session shows it, or Standing would send them back to Today.
+  useEffect(() => {
+    if (leaving.isSuccess && hasLeft) router.dismissTo('/account/standing');
+  }, [leaving.isSuccess, hasLeft]);
+
+  return { ...leaving, hasLeft };
 }

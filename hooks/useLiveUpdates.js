@@ -1,10 +1,17 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { hashKey, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import throttle from 'throttleit';
 
 import { LIVE_STEPS } from '@/constants/steps';
 import { useSession } from '@/contexts/SessionContext';
 import { queryKeys } from '@/src/api/queryKeys';
-import { SESSION_ENDED, socket, SOCKET_CLOSED, SOCKET_OPENED } from '@/src/api/socket';
+import {
+  BURST_INTERVAL_MS,
+  SESSION_ENDED,
+  socket,
+  SOCKET_CLOSED,
+  SOCKET_OPENED,
+} from '@/src/api/socket';
 
 import { useSocketEvent } from './useSocketEvent';
 
@@ -29,6 +36,16 @@ const STALE_AFTER = {
   'notice:new': () => [queryKeys.notices],
 };
 
+function createRefresher(queryClient) {
+  const byKey = new Map();
+  return (queryKey) => {
+    const hash = hashKey(queryKey);
+    const refresh = () => queryClient.invalidateQueries({ queryKey });
+    if (!byKey.has(hash)) byKey.set(hash, throttle(refresh, BURST_INTERVAL_MS));
+    byKey.get(hash)();
+  };
+}
+
 /** Holds the session's socket open, and keeps every query in step with it. */
 export function useLiveUpdates() {
   const queryClient = useQueryClient();
@@ -42,10 +59,9 @@ export function useLiveUpdates() {
   }, [isLive, token]);
 
   useEffect(() => {
+    const refreshQuery = createRefresher(queryClient);
     const stops = Object.entries(STALE_AFTER).map(([event, staleKeys]) =>
-      socket.subscribe(event, (data) => {
-        staleKeys(data).forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
-      }),
+      socket.subscribe(event, (data) => staleKeys(data).forEach(refreshQuery)),
     );
     return () => stops.forEach((stop) => stop());
   }, [queryClient]);

@@ -1,10 +1,12 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
+import throttle from 'throttleit';
 
 import { useConnection } from '@/contexts/ConnectionContext';
 import { chatApi } from '@/src/api/chat';
 import { queryKeys } from '@/src/api/queryKeys';
+import { BURST_INTERVAL_MS } from '@/src/api/socket';
 
 import { useIsAppActive } from './useIsAppActive';
 
@@ -16,13 +18,11 @@ export function useMarkChatRead(matchId, seq) {
   const { isOffline } = useConnection();
   const { mutate } = useMutation({
     mutationFn: (upTo) => chatApi.markRead(matchId, upTo),
-    onSuccess() {
-      queryClient.invalidateQueries({ queryKey: queryKeys.matches });
-      queryClient.invalidateQueries({ queryKey: queryKeys.match(matchId) });
-    },
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.matches }),
   });
+  const markRead = useMemo(() => throttle(mutate, BURST_INTERVAL_MS), [mutate]);
 
   useEffect(() => {
-    if (seq && isFocused && isAppActive && !isOffline) mutate(seq);
-  }, [seq, isFocused, isAppActive, isOffline, mutate]);
+    if (seq && isFocused && isAppActive && !isOffline) markRead(seq);
+  }, [seq, isFocused, isAppActive, isOffline, markRead]);
 }

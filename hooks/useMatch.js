@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { matchApi } from '@/src/api/match';
+import { matchesApi } from '@/src/api/matches';
 import { queryKeys } from '@/src/api/queryKeys';
 import { expiryOf } from '@/src/utils/matches';
 
@@ -12,7 +12,7 @@ export function useMatch(id) {
   const list = useMatches();
   const own = useQuery({
     queryKey: queryKeys.match(id, 'overview'),
-    queryFn: () => matchApi.get(id),
+    queryFn: () => matchesApi.get(id),
   });
   const listed = list.data?.find((match) => match.id === id);
   const data = listed && list.dataUpdatedAt > own.dataUpdatedAt ? listed : own.data;

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import { useToast } from '@/contexts/ToastContext';
-import { matchApi } from '@/src/api/match';
+import { matchesApi } from '@/src/api/matches';
 import { queryKeys } from '@/src/api/queryKeys';
 import { MATCHES_PATH } from '@/src/utils/matches';
 
@@ -12,7 +12,7 @@ export function useUnmatch({ id, partner }) {
   const queryClient = useQueryClient();
   const showToast = useToast();
   return useMatchAction(id, {
-    mutationFn: () => matchApi.unmatch(id),
+    mutationFn: () => matchesApi.unmatch(id),
     onSuccess() {
       queryClient.setQueryData(queryKeys.matches, (list) => list?.filter((each) => each.id !== id));
       router.dismissTo(MATCHES_PATH);

@@ -5,7 +5,7 @@ export default defineConfig({
   testDir: 'journeys',
   testMatch: '*.journey.js',
   outputDir: '../.local/journeys',
-  globalSetup: './journeys/support/exportDevApp.js',
+  globalSetup: './journeys/support/exportWebApps.js',
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),

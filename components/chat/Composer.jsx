@@ -5,6 +5,7 @@ import { IconButton, Row } from '@/components/ui';
 import { inputBoxStyle } from '@/components/ui/FieldFrame';
 import { radius, space, typography } from '@/constants/theme';
 import { useConnection } from '@/contexts/ConnectionContext';
+import { useSession } from '@/contexts/SessionContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useChatDraft } from '@/hooks/useChatDraft';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
@@ -12,18 +13,18 @@ import { countCharacters } from '@/src/utils/characters';
 
 import ChatHint from './ChatHint';
 
-const LIMIT = 1000;
 const HEIGHT = 48;
 
 export default function Composer({ store, hint }) {
   const { colors } = useTheme();
   const { isOffline } = useConnection();
+  const limit = useSession().limits.message;
   const { text, refusal } = useChatDraft(store);
   const isKeyboardShown = useKeyboardShown();
   const [focused, setFocused] = useState(false);
   const count = countCharacters(text);
-  const error = count > LIMIT ? `That’s ${count} characters. Please keep it to ${LIMIT}.` : refusal;
-  const canSend = count > 0 && count <= LIMIT && !isOffline;
+  const error = count > limit ? `That’s ${count} characters. Please keep it to ${limit}.` : refusal;
+  const canSend = count > 0 && count <= limit && !isOffline;
 
   // In a browser Enter sends, unless it is confirming a word of Japanese input.
   function sendOnEnter(event) {

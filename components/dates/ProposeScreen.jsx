@@ -3,7 +3,8 @@ import { useEffect } from 'react';
 
 import NothingToDo from '@/components/matches/NothingToDo';
 import withMatch from '@/components/matches/withMatch';
-import { Button, QueryState, Screen } from '@/components/ui';
+import WhenLoaded from '@/components/navigation/WhenLoaded';
+import { Button } from '@/components/ui';
 import { useDateOptions } from '@/hooks/useDateOptions';
 import { matchPath } from '@/src/utils/matches';
 
@@ -41,11 +42,10 @@ function ProposeScreen({ match }) {
       </NothingToDo>
     );
   }
-  if (options.data) return <ProposalForm match={match} options={options.data} />;
   return (
-    <Screen back={matchPath(match)} title="Propose a date">
-      <QueryState query={options} />
-    </Screen>
+    <WhenLoaded query={options} back={matchPath(match)} title="Propose a date">
+      {(loaded) => <ProposalForm match={match} options={loaded} />}
+    </WhenLoaded>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { QueryState, Screen } from '@/components/ui';
+import WhenLoaded from '@/components/navigation/WhenLoaded';
 import { useMatch } from '@/hooks/useMatch';
 import { MATCHES_PATH } from '@/src/utils/matches';
 
@@ -13,11 +13,10 @@ export default function withMatch(MatchScreen) {
     const query = useMatch(id);
 
     if (query.hasEnded) return <MatchEnded partner={query.data?.partner} />;
-    if (query.data) return <MatchScreen key={id} match={query.data} />;
     return (
-      <Screen back={MATCHES_PATH} title="Match">
-        <QueryState query={query} />
-      </Screen>
+      <WhenLoaded query={query} back={MATCHES_PATH} title="Match">
+        {(match) => <MatchScreen key={id} match={match} />}
+      </WhenLoaded>
     );
   };
 }

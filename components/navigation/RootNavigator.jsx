@@ -2,6 +2,8 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
+import NoticeBanners from '@/components/notices/NoticeBanners';
+import MatchSheet from '@/components/today/MatchSheet';
 import { QueryState, Screen } from '@/components/ui';
 import { JOINING_STEPS } from '@/constants/steps';
 import { useSession } from '@/contexts/SessionContext';
@@ -32,20 +34,24 @@ export default function RootNavigator() {
   }
 
   return (
-    <Stack screenOptions={stackOptions}>
-      <Stack.Screen name="index" options={{ animation: 'fade' }} />
-      <Stack.Protected guard={JOINING_STEPS.includes(step)}>
-        <Stack.Screen name="join" options={{ animation: 'fade' }} />
-      </Stack.Protected>
-      <Stack.Protected guard={step === 'member'}>
-        <Stack.Screen name="member" options={{ animation: 'fade' }} />
-      </Stack.Protected>
-      <Stack.Protected guard={step === 'review'}>
-        <Stack.Screen name="review" options={{ animation: 'fade' }} />
-      </Stack.Protected>
-      <Stack.Protected guard={user !== null && step !== 'review'}>
-        <Stack.Screen name="account" />
-      </Stack.Protected>
-    </Stack>
+    <>
+      <Stack screenOptions={stackOptions}>
+        <Stack.Screen name="index" options={{ animation: 'fade' }} />
+        <Stack.Protected guard={JOINING_STEPS.includes(step)}>
+          <Stack.Screen name="join" options={{ animation: 'fade' }} />
+        </Stack.Protected>
+        <Stack.Protected guard={step === 'member'}>
+          <Stack.Screen name="member" options={{ animation: 'fade' }} />
+        </Stack.Protected>
+        <Stack.Protected guard={step === 'review'}>
+          <Stack.Screen name="review" options={{ animation: 'fade' }} />
+        </Stack.Protected>
+        <Stack.Protected guard={user !== null && step !== 'review'}>
+          <Stack.Screen name="account" />
+        </Stack.Protected>
+      </Stack>
+      {step === 'member' && <MatchSheet />}
+      {step === 'member' && <NoticeBanners />}
+    </>
   );
 }

@@ -6,13 +6,13 @@ import { useSession } from '@/contexts/SessionContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { needsTelling, useNotices } from '@/hooks/useNotices';
+import { useOpenNotice } from '@/hooks/useOpenNotice';
 import { socket } from '@/src/api/socket';
 import { claimUnannounced } from '@/src/services/announcedNotices';
 import { MATCHES_PATH } from '@/src/utils/matches';
+import { isAboutScreen, kindOf } from '@/src/utils/noticeKinds';
 
-import { isAboutScreen, kindOf } from './noticeKinds';
 import PushPrompt from './PushPrompt';
-import { useOpenNotice } from './useOpenNotice';
 
 function bannerFor(notice, open) {
   const { icon, tone } = kindOf(notice);

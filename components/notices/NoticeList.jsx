@@ -6,9 +6,9 @@ import { space } from '@/constants/theme';
 import { useToast } from '@/contexts/ToastContext';
 import { useMatches } from '@/hooks/useMatches';
 import { useNotices } from '@/hooks/useNotices';
+import { useOpenNotice } from '@/hooks/useOpenNotice';
 
 import NoticeRow from './NoticeRow';
-import { useOpenNotice } from './useOpenNotice';
 
 const SHOWN_AT_FIRST = 2;
 

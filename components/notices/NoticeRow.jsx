@@ -2,8 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton, IconTile, Row, Text, Touchable } from '@/components/ui';
 import { space } from '@/constants/theme';
-
-import { kindOf } from './noticeKinds';
+import { kindOf } from '@/src/utils/noticeKinds';
 
 /** A live match's notice just names the partner, since its screen tells the rest. */
 export default function NoticeRow({ notice, nickname, onOpen, onDismiss }) {

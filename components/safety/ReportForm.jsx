@@ -4,16 +4,16 @@ import { useRef, useState } from 'react';
 import DiscardGuard from '@/components/navigation/DiscardGuard';
 import { Button, ChoiceGroup, Field, Note, Screen } from '@/components/ui';
 import { REPORT_REASONS } from '@/constants/reportReasons';
+import { useSession } from '@/contexts/SessionContext';
 import { useSendReport } from '@/hooks/useSendReport';
 import { countCharacters } from '@/src/utils/characters';
-
-const MAX_NOTE_LENGTH = 500;
 
 const REASONS = Object.entries(REPORT_REASONS).map(([key, reason]) => ({ key, ...reason }));
 
 export default function ReportForm() {
   const { targetId, name } = useLocalSearchParams();
   const { mutate, isPending, isSuccess, error } = useSendReport(targetId);
+  const limit = useSession().limits.reportNote;
   const [reason, setReason] = useState(null);
   const [note, setNote] = useState('');
   const [hasTried, setTried] = useState(false);
@@ -25,7 +25,7 @@ export default function ReportForm() {
 
   function send() {
     setTried(true);
-    if (noteLength > MAX_NOTE_LENGTH) scrollRef.current.scrollToEnd();
+    if (noteLength > limit) scrollRef.current.scrollToEnd();
     else if (reason) mutate({ reason, note });
   }
 
@@ -54,7 +54,7 @@ export default function ReportForm() {
         label="Note (optional)"
         hint="Only our reviewers read this."
         multiline
-        limit={MAX_NOTE_LENGTH}
+        limit={limit}
         value={note}
         onChangeText={setNote}
       />

@@ -9,8 +9,9 @@ import { WHAT_IS_ERASED } from './erasure';
 import RenewalReminder from './RenewalReminder';
 
 export default function LeaveService() {
-  const { mutate, reset, isPending, error } = useLeave();
+  const { mutate, reset, isPending, error, hasLeft } = useLeave();
   const [isAsking, setAsking] = useState(false);
+  if (hasLeft) return null;
 
   function ask() {
     reset();

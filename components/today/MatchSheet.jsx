@@ -6,6 +6,7 @@ import { Button, Countdown, Note, Sheet, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useNewMatch } from '@/hooks/useNewMatch';
 import { formatDay, formatTime } from '@/src/utils/dates';
+import { matchPath } from '@/src/utils/matches';
 
 import MatchFaces from './MatchFaces';
 
@@ -24,7 +25,7 @@ export default function MatchSheet() {
 
   function startCard() {
     dismiss();
-    router.push(`/member/match/${match.id}/card`);
+    router.push(matchPath(match, 'card'));
   }
 
   return (

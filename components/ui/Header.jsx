@@ -10,7 +10,7 @@ import Touchable from './Touchable';
 
 /**
  * A top-level screen gets a large title; one with `back` gets a compact bar. `onPressTitle` makes
- * `leading` and the words one button, named `titleLabel`.
+ * `leading` and the words one button.
  */
 export default function Header({
   eyebrow,
@@ -23,7 +23,6 @@ export default function Header({
   wide,
   onGradient,
   onPressTitle,
-  titleLabel,
 }) {
   const insets = useSafeAreaInsets();
   const Title = onPressTitle ? Touchable : View;
@@ -34,11 +33,7 @@ export default function Header({
       style={[styles.header, { paddingTop: insets.top + space.md }]}
     >
       {back && <BackButton back={back} variant={onGradient ? 'onGradient' : 'outlined'} />}
-      <Title
-        aria-label={titleLabel}
-        onPress={onPressTitle}
-        style={[styles.title, onPressTitle && styles.target]}
-      >
+      <Title onPress={onPressTitle} style={[styles.title, onPressTitle && styles.target]}>
         {leading}
         <View style={styles.words}>
           {Boolean(eyebrow) && (

@@ -33,6 +33,6 @@ export async function moveClock(ctx, duration) {
   );
   await ctx.hub.publish(
     signedIn.map((row) => row.user_id),
-    'picks:updated',
+    'account:updated',
   );
 }

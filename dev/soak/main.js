@@ -1,6 +1,6 @@
 import { exitOnRefusal } from '../../server/src/platform/exitOnRefusal.js';
 import { withCleanUp } from '../bench/withCleanUp.js';
-import { readOptions } from '../commandLine.js';
+import { readOptions, showProgress } from '../commandLine.js';
 import { createScratch } from '../server/scratch.js';
 import { runSoak } from './runSoak.js';
 
@@ -9,7 +9,7 @@ const options = readOptions({ members: 500, seconds: 120, seed: '1' });
 const ledger = await withCleanUp(async (defer) => {
   const scratch = await createScratch();
   defer(scratch.remove);
-  return runSoak(scratch, { ...options, say: (step) => console.error(`${step}…`) });
+  return runSoak(scratch, { ...options, say: showProgress });
 }).catch(exitOnRefusal);
 
 console.log(`

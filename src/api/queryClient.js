@@ -32,7 +32,7 @@ function isKeptOffline(query) {
   return data !== undefined && KEPT_OFFLINE.some((key) => hashKey(key) === query.queryHash);
 }
 
-const enoughToRoute = ({ step, user }) => ({ step, user: { id: user.id }, membership: null });
+const enoughToRoute = ({ step, user, limits }) => ({ step, limits, user: { id: user.id } });
 
 /** The last good reply, marked so that it is fetched again as soon as it is shown. */
 function toStored(query) {

@@ -38,11 +38,9 @@ export const toClockTime = (date) => `${pad(date.getHours())}:${pad(date.getMinu
 /** The instant of a calendar date and clock time on this device. Noon exists on every day. */
 export const fromCalendarDate = (date, time = '12:00') => new Date(`${date}T${time}:00`);
 
-/** "47h 59m"; seconds show in the last hour, or throughout on request. */
-export function formatTimeLeft(totalSeconds, { withSeconds = false } = {}) {
+/** "47h 59m"; seconds show in the last hour. */
+export function formatTimeLeft(totalSeconds) {
   const hours = Math.floor(totalSeconds / 3600);
   const minutes = Math.floor(totalSeconds / 60) % 60;
-  const seconds = `${pad(totalSeconds % 60)}s`;
-  if (hours === 0) return `${minutes}m ${seconds}`;
-  return `${hours}h ${pad(minutes)}m${withSeconds ? ` ${seconds}` : ''}`;
+  return hours === 0 ? `${minutes}m ${pad(totalSeconds % 60)}s` : `${hours}h ${pad(minutes)}m`;
 }

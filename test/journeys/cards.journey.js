@@ -1,11 +1,5 @@
-import {
-  answerCard,
-  expectHeading,
-  introduceCouple,
-  press,
-  readQuestions,
-  sendCard,
-} from './steps/match.js';
+import { expectHeading, press } from './steps/controls.js';
+import { answerCard, introduceCouple, readQuestions, sendCard } from './steps/match.js';
 import { expectAccessible } from './support/accessibility.js';
 import { expect, test } from './support/fixtures.js';
 

@@ -10,7 +10,7 @@ import {
   sendMessage,
   submitMessage,
 } from './steps/chat.js';
-import { introducedCouple } from './steps/couple.js';
+import { introduceCouple } from './steps/match.js';
 import { expectAccessible } from './support/accessibility.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -43,7 +43,7 @@ test('acceptance 8: a free member is asked to upgrade, and direct calls are refu
   sumire,
   open,
 }) => {
-  const { her, him, matchId, path } = await introducedCouple(sumire, { him: { paid: true } });
+  const { her, him, matchId, path } = await introduceCouple(sumire, { him: { paid: true } });
   const hers = await open(her, `/member/match/${matchId}`);
   await openChat(hers);
   await expect(hers.getByRole('heading', { name: 'Chat comes with membership' })).toBeVisible();
@@ -64,7 +64,7 @@ test('acceptance 8: a free member is asked to upgrade, and direct calls are refu
 });
 
 test('acceptance 11: a message with an e-mail address is blocked', async ({ sumire, open }) => {
-  const { her, him, matchId, path } = await introducedCouple(sumire, BOTH_PAID);
+  const { her, him, matchId, path } = await introduceCouple(sumire, BOTH_PAID);
   const page = await open(him, chatOf(matchId));
 
   await submitMessage(page, 'Write to ren@example.com');
@@ -84,7 +84,7 @@ test('a member subscribes, then chats across drops and a restart', async ({
   browsers,
 }) => {
   browsers.expectNetworkError(/ERR_CONNECTION|ERR_EMPTY_RESPONSE|WebSocket connection/);
-  const { her, him, matchId, path } = await introducedCouple(sumire, { him: { paid: true } });
+  const { her, him, matchId, path } = await introduceCouple(sumire, { him: { paid: true } });
   const hers = await open(her, chatOf(matchId));
   const his = await open(him, chatOf(matchId));
   const hisSocket = await withFragileSocket(his);
@@ -129,7 +129,7 @@ test('a chat of 5,000 messages opens at its end, pages back and follows a burst'
   sumire,
   open,
 }) => {
-  const { her, him, matchId } = await introducedCouple(sumire, BOTH_PAID);
+  const { her, him, matchId } = await introduceCouple(sumire, BOTH_PAID);
   await sumire.db.Message.bulkCreate(
     Array.from({ length: 5000 }, (_, index) => ({
       matchId,
@@ -160,7 +160,7 @@ test('a chat of 5,000 messages opens at its end, pages back and follows a burst'
 });
 
 test('an open chat locks when the paid period ends', async ({ sumire, open }) => {
-  const { him } = await introducedCouple(sumire);
+  const { him } = await introduceCouple(sumire);
   await grantPaidPeriod(sumire.ctx, him.id, 1);
   const page = await open(him, '/member/matches');
   await page.getByRole('button', { name: /Aoi/ }).click();

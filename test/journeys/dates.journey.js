@@ -1,5 +1,6 @@
 import { SECOND } from '../../server/src/platform/time.js';
-import { acceptDate, expectHeading, introduceCouple, press, proposeDate } from './steps/match.js';
+import { expectHeading, press } from './steps/controls.js';
+import { acceptDate, introduceCouple, proposeDate } from './steps/match.js';
 import { expectAccessible } from './support/accessibility.js';
 import { expect, test } from './support/fixtures.js';
 

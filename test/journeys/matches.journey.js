@@ -1,5 +1,6 @@
 import { HOUR } from '../../server/src/platform/time.js';
-import { expectHeading, introduceCouple, press } from './steps/match.js';
+import { expectHeading, press } from './steps/controls.js';
+import { introduceCouple } from './steps/match.js';
 import { expectAccessible } from './support/accessibility.js';
 import { expect, test } from './support/fixtures.js';
 

@@ -1,5 +1,5 @@
 import { HOUR, MINUTE } from '../../server/src/platform/time.js';
-import { introducedCouple } from './steps/couple.js';
+import { introduceCouple } from './steps/match.js';
 import { expectAccessible } from './support/accessibility.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -8,7 +8,7 @@ const EXPIRING = 'A match expires soon';
 const banner = (page) => page.getByRole('alert').filter({ hasText: EXPIRING });
 
 test('both are warned six hours before a match expires', async ({ sumire, open }) => {
-  const { her, him, matchId } = await introducedCouple(sumire);
+  const { her, him, matchId } = await introduceCouple(sumire);
   const hers = await open(her, '/member/matches');
   await expect(hers.getByRole('button', { name: /Ren/ })).toBeVisible();
 

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
-import { pickFromLibrary, press } from './steps/signUp.js';
+import { press } from './steps/controls.js';
+import { pickFromLibrary } from './steps/signUp.js';
 import { expectAccessible } from './support/accessibility.js';
 import { expect, test } from './support/fixtures.js';
 

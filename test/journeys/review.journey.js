@@ -1,10 +1,9 @@
-import { approveApplicant, confirmDialog, decideOpenReport, openReportOn } from './steps/review.js';
+import { button, confirmDialog, heading } from './steps/controls.js';
+import { introduceCouple } from './steps/match.js';
+import { approveApplicant, decideOpenReport, openReportOn } from './steps/review.js';
 import { expectAccessible } from './support/accessibility.js';
 import { LAPTOP } from './support/chromium.js';
 import { expect, test } from './support/fixtures.js';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 /** A report ends the reporter's own match, so it comes from someone new. */
 async function reportFromAnotherMatch(sumire, target) {
@@ -16,8 +15,11 @@ async function reportFromAnotherMatch(sumire, target) {
 test('acceptance 12: an expelled member leaves others’ picks, and their matches close', async ({
   sumire,
   open,
+  browsers,
 }) => {
-  const { her, him, matchId } = await sumire.couple();
+  // The app hears that the match has ended just before it hears why.
+  browsers.expectNetworkError(/403.*\/matches$/);
+  const { her, him, matchId } = await introduceCouple(sumire);
   await sumire.member({ gender: 'man', nickname: 'Sota' });
   await reportFromAnotherMatch(sumire, him);
   const today = await open(await sumire.member({ nickname: 'Yui' }), '/member/today');
@@ -79,7 +81,9 @@ test('a reviewer approves one applicant, rejects the next and signs out', async 
 });
 
 test('removed content goes from a profile that is open', async ({ sumire, open }) => {
-  const { her, him, matchId } = await sumire.couple({ him: { nickname: 'Buy my course' } });
+  const { her, him, matchId } = await introduceCouple(sumire, {
+    him: { nickname: 'Buy my course' },
+  });
   await reportFromAnotherMatch(sumire, him);
   const profile = await open(her, `/member/match/${matchId}/profile`);
   await expect(heading(profile, 'Buy my course, 30')).toBeVisible();

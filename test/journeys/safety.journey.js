@@ -1,10 +1,10 @@
-import { approveApplicant, confirmDialog } from './steps/review.js';
+import { answerCard, noticeKinds, sendCard } from '../support/actions.js';
+import { confirmDialog, expectHeading, press } from './steps/controls.js';
+import { introduceCouple } from './steps/match.js';
+import { approveApplicant } from './steps/review.js';
 import { expectAccessible } from './support/accessibility.js';
 import { LAPTOP } from './support/chromium.js';
 import { expect, test } from './support/fixtures.js';
-
-const press = (page, name) => page.getByRole('button', { name }).click();
-const expectHeading = (page, name) => expect(page.getByRole('heading', { name })).toBeVisible();
 
 test('a message reported from an open chat reaches a reviewer, who removes it', async ({
   sumire,
@@ -12,7 +12,10 @@ test('a message reported from an open chat reaches a reviewer, who removes it', 
   browsers,
 }) => {
   const INSULT = 'You are a fool';
-  const { her, him, matchId } = await sumire.couple({ her: { paid: true }, him: { paid: true } });
+  const { her, him, matchId } = await introduceCouple(sumire, {
+    her: { paid: true },
+    him: { paid: true },
+  });
   // Open screens ask once more about a match that has just ended.
   browsers.expectNetworkError(new RegExp(`matches/${matchId}`));
   await (await him.connect()).request('message:send', { matchId, body: INSULT });
@@ -20,11 +23,11 @@ test('a message reported from an open chat reaches a reviewer, who removes it', 
   await expect(his.getByText(INSULT)).toBeVisible();
 
   const hers = await open(her, '/member/matches');
-  await press(hers, 'Ren');
+  await press(hers, /^Ren/);
   await hers.getByRole('tab', { name: 'Chat' }).click();
   await expect(hers.getByText(INSULT)).toBeVisible();
   await press(hers, 'More');
-  await press(hers, 'Report');
+  await press(hers, /^Report/);
   await hers.getByRole('radio', { name: 'Abuse' }).click();
   await hers.getByRole('textbox', { name: 'Note' }).fill('He also wrote from ren@example.com');
   await expectAccessible(hers);
@@ -63,36 +66,32 @@ test('a notification switch holds back its own notices, until it is on again', a
   sumire,
   open,
 }) => {
-  const { her, him, path } = await sumire.couple();
+  const { her, him, path } = await introduceCouple(sumire);
   const page = await open(her, '/account/settings');
   const cards = page.getByRole('switch', { name: 'Question cards' });
   const flip = () =>
     Promise.all([page.waitForResponse('**/me/notifications/cards'), cards.click()]);
-  const herNotices = async () => (await her.get('/notices')).notices.map(({ kind }) => kind);
-
-  async function sendCard(sender) {
-    const { id } = await sender.post(`${path}/questions`);
-    await sender.post(`${path}/questions/${id}/send`);
-    return `${path}/questions/${id}`;
-  }
 
   await flip();
   await page.reload();
   await expect(cards).not.toBeChecked();
   await expectAccessible(page);
-  await sendCard(him);
-  expect(await herNotices()).not.toContain('card_received');
+  await sendCard(him, path);
+  expect(await noticeKinds(her)).not.toContain('card_received');
 
   await flip();
-  await him.post(`${await sendCard(her)}/answers`, { answers: ['Yes', 'No', 'Perhaps'] });
+  await answerCard(him, path, await sendCard(her, path));
   await expect(page.getByText('Your card was answered')).toBeVisible();
 });
 
 test('someone who leaves is told that their renewal goes on, and is screened again', async ({
   sumire,
   open,
+  browsers,
 }) => {
-  const { her, him } = await sumire.couple();
+  // The app hears that the match has ended just before it hears why.
+  browsers.expectNetworkError(/403.*\/matches$/);
+  const { her, him } = await introduceCouple(sumire);
   await sumire.billing.purchase(her.id, 'one_month');
   await her.post('/membership/refresh');
   const page = await open(her, '/member/profile');

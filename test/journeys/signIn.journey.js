@@ -1,8 +1,8 @@
 import { createClient, refused } from '../support/client.js';
 import { newEmail } from '../support/factories.js';
+import { declareEligibility, signInThroughPage } from './steps/signIn.js';
 import { expectAccessible } from './support/accessibility.js';
 import { expect, test } from './support/fixtures.js';
-import { declareEligibility, signInThroughPage } from './support/signInPage.js';
 
 const storedOnDevice = (page) => page.evaluate(() => JSON.stringify(localStorage));
 

@@ -1,11 +1,11 @@
 import { createClient } from '../support/client.js';
 import { ANSWERS, portrait } from '../support/factories.js';
+import { press } from './steps/controls.js';
 import {
   addPhotosAndFinish,
   answerQuestions,
   answerSteps,
   expectStep,
-  press,
   TWELVE_ANSWERS,
 } from './steps/signUp.js';
 import { expectAccessible } from './support/accessibility.js';

@@ -1,4 +1,5 @@
 import { HOUR, SECOND } from '../../server/src/platform/time.js';
+import { button } from './steps/controls.js';
 import { expectAccessible } from './support/accessibility.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -18,7 +19,6 @@ const UNTIL_FIVE = 17 * HOUR;
 
 const faces = (page) => page.getByRole('toolbar', { name: 'Today’s picks' }).getByRole('button');
 const cardOf = (page, name) => page.getByRole('heading', { name: `${name}, 30` });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const matchSheet = (page) => page.getByRole('dialog', { name: 'It’s a match' });
 
 const picksOf = async (person) => (await person.get('/picks/today')).picks;
@@ -117,6 +117,7 @@ for (const reducedMotion of ['no-preference', 'reduce']) {
     await expect(cardOf(page, names[2])).toBeVisible();
     await drag(page, 180, 220);
 
+    await expect(button(page, 'Next photo')).toHaveAttribute('tabindex', '0');
     await button(page, 'Next photo').click();
     await expect(page.getByRole('img', { name: `${names[2]}, photo 2 of 2` })).toBeVisible();
     await expect(page).toHaveURL(/\/member\/today$/);

@@ -1,5 +1,6 @@
 import { portrait } from '../support/factories.js';
-import { pickFromLibrary, press, submitVerification } from './steps/signUp.js';
+import { press } from './steps/controls.js';
+import { pickFromLibrary, submitVerification } from './steps/signUp.js';
 import { expectAccessible } from './support/accessibility.js';
 import { expect, test } from './support/fixtures.js';
 

@@ -14,6 +14,7 @@ export const buildMe = (step = 'member', overrides) => ({
           timeZone: 'Asia/Tokyo',
         },
   membership: { tier: 'free', plan: null, currentPeriodEnd: null, autoRenew: false },
+  limits: { message: 1000, reportNote: 500, rejectionReason: 500 },
   ...overrides,
 });
 

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { BURST_INTERVAL_MS } from '@/src/api/socket';
+
 import { buildMatch, hoursFromNow } from './fixtures';
 import { passTime, renderApp } from './renderApp';
 
@@ -65,7 +67,7 @@ export async function openMatch(path, { match, cards = [], routes } = {}) {
   async function change(changes) {
     Object.assign(held, changes);
     await opened.server.emit('match:updated', { matchId: 'match-Hana' });
-    await passTime(50);
+    await passTime(BURST_INTERVAL_MS + 50);
   }
 
   await passTime(50);

@@ -4,15 +4,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { ServicesProvider } from '@/contexts/ServicesContext';
+import { SESSION_KEY } from '@/contexts/SessionContext';
 import { authorise } from '@/src/api/client';
 import { tokenStore } from '@/src/services/tokenStore';
 
 import { startFakeServer } from './fakeServer';
 import { buildMe, buildPicks } from './fixtures';
 
-const SESSION = 'sumire.token';
-
-export const storedToken = () => tokenStore.read(SESSION);
+export const storedToken = () => tokenStore.read(SESSION_KEY);
 
 /** Lets `ms` go by on the fake timers that every screen test runs on. */
 export const passTime = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -22,7 +21,7 @@ afterEach(async () => {
   jest.clearAllMocks();
   authorise(null);
   onlineManager.setOnline(true);
-  await Promise.all([AsyncStorage.clear(), tokenStore.remove(SESSION)]);
+  await Promise.all([AsyncStorage.clear(), tokenStore.remove(SESSION_KEY)]);
 });
 
 /**
@@ -44,7 +43,7 @@ export async function renderApp({
     ...routes,
   });
   server.reachable = reachable;
-  if (step) await tokenStore.write(SESSION, 'session-token');
+  if (step) await tokenStore.write(SESSION_KEY, 'session-token');
 
   const app = renderRouter('./app', {
     initialUrl: url,

@@ -2,12 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { BURST_INTERVAL_MS } from '@/src/api/socket';
 import { refuse, staySilent } from '@/test/screens/fakeServer';
 import { buildMatch, hoursFromNow } from '@/test/screens/fixtures';
 import { passTime, renderApp } from '@/test/screens/renderApp';
 
 const MATCH = '/matches/match-Hana';
 const PAGES = `GET ${MATCH}/messages`;
+const READ = `POST ${MATCH}/messages/read`;
 const CHAT = '/member/match/match-Hana?tab=chat';
 
 const message = (seq, overrides) => ({
@@ -28,7 +30,7 @@ async function openChat(pages = page([]), overrides) {
   const match = buildMatch('Hana', { partnerPaid: true, can: { chat: true }, ...overrides });
   const { server } = await renderApp({
     url: CHAT,
-    routes: { [`GET ${MATCH}`]: match, [PAGES]: pages, [`POST ${MATCH}/messages/read`]: {} },
+    routes: { [`GET ${MATCH}`]: match, [PAGES]: pages, [READ]: {} },
   });
   await passTime(50);
   return server;
@@ -65,7 +67,22 @@ test('shows the days of a chat, follows it live and marks it read', async () => 
   expect(screen.getByText('Line 3')).toBeOnTheScreen();
   expect(screen.getByText('This message was removed.')).toBeOnTheScreen();
   expect(screen.queryByText(/Line [24]/)).toBeNull();
-  expect(server.callsTo(`POST ${MATCH}/messages/read`).at(-1).body).toEqual({ seq: 3 });
+  await passTime(BURST_INTERVAL_MS);
+  expect(server.callsTo(READ).at(-1).body).toEqual({ seq: 3 });
+});
+
+test('a burst of messages shows at once, and costs the reader few requests', async () => {
+  const server = await openChat();
+  const before = server.requests.length;
+  for (let seq = 1; seq <= 30; seq += 1) {
+    await server.emit('message:new', message(seq));
+    await passTime(10);
+  }
+  expect(screen.getByText('Line 2')).toBeOnTheScreen();
+
+  await passTime(2 * BURST_INTERVAL_MS);
+  expect(server.callsTo(READ).map(({ body }) => body.seq)).toEqual([1, 30]);
+  expect(server.requests.length - before).toBeLessThan(10);
 });
 
 test.each([

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
 import { ChoiceGroup, ConfirmDialog, Field } from '@/components/ui';
+import { useSession } from '@/contexts/SessionContext';
 import { countCharacters } from '@/src/utils/characters';
-
-const MAX_REASON_LENGTH = 500;
 
 const READY_REASONS = Object.entries({
   'Unreadable ID': 'We couldn’t read your ID. Please send a sharp photo of the whole document.',
@@ -14,6 +13,7 @@ const READY_REASONS = Object.entries({
 
 /** Stays mounted while closed, so that a half-written reason is still there on reopening. */
 export default function RejectDialog({ nickname, error, onReject, ...dialog }) {
+  const limit = useSession().limits.rejectionReason;
   const [reason, setReason] = useState('');
   const length = countCharacters(reason);
   return (
@@ -23,7 +23,7 @@ export default function RejectDialog({ nickname, error, onReject, ...dialog }) {
       confirmLabel="Reject application"
       danger
       needsConnection
-      disabled={length === 0 || length > MAX_REASON_LENGTH}
+      disabled={length === 0 || length > limit}
       error={error?.message}
       onConfirm={() => onReject(reason)}
       {...dialog}
@@ -35,13 +35,7 @@ export default function RejectDialog({ nickname, error, onReject, ...dialog }) {
         value={reason}
         onChange={setReason}
       />
-      <Field
-        label="Reason"
-        multiline
-        limit={MAX_REASON_LENGTH}
-        value={reason}
-        onChangeText={setReason}
-      />
+      <Field label="Reason" multiline limit={limit} value={reason} onChangeText={setReason} />
     </ConfirmDialog>
   );
 }

@@ -38,16 +38,16 @@ const REPLIES = [
 ];
 const anyOf = (lines) => lines[randomInt(lines.length)];
 
-/** Three seeded members in four want each newcomer, so a first day all but surely has a match. */
+/** Nine seeded members in ten want each newcomer, so a first day all but surely has a match. */
 const wantNewcomers = ({ db, clock }) =>
   db.query(
     `INSERT INTO likes (from_id, to_id, created_at)
      SELECT admirer.id, newcomer.id, $2 FROM users AS admirer, users AS newcomer
-      WHERE admirer.email LIKE $1 AND admirer.id::text < 'c'
+      WHERE admirer.email LIKE $1 AND admirer.email NOT LIKE $3
         AND newcomer.email NOT LIKE $1 AND newcomer.role = 'member'
         AND newcomer.status IN ('pending', 'approved')
         AND NOT EXISTS (SELECT FROM likes WHERE to_id = newcomer.id)`,
-    [SEEDED, clock.now()],
+    [SEEDED, clock.now(), `%0@${SEEDED_DOMAIN}`],
   );
 
 async function answerAndAskBack(ctx, userId, match) {
@@ -89,7 +89,7 @@ function takeTurn(ctx, userId, match) {
   return null;
 }
 
-async function playRound(ctx) {
+export async function playRound(ctx) {
   await wantNewcomers(ctx);
   const partners = await ctx.db.query(
     `SELECT DISTINCT users.id FROM matches JOIN users ON users.id IN (user_a, user_b)

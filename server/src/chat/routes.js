@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
-import { sharedText } from '../platform/text.js';
+import { sharedText, TEXT_LIMITS } from '../platform/text.js';
 import { id, idParams } from '../platform/validation.js';
 import { listMessages, markRead, sendMessage } from './messages.js';
 
@@ -19,7 +19,7 @@ export const chatEvents = {
         .string()
         .regex(/^[\w-]{1,64}$/)
         .default(() => randomUUID()),
-      body: sharedText('A message', 1000, { multiline: true }),
+      body: sharedText('A message', TEXT_LIMITS.message, { multiline: true }),
     }),
     handle: (ctx, { user, data }) => sendMessage(ctx, user.id, data),
   },

@@ -1,5 +1,6 @@
 import { currentMembership } from '../membership/membership.js';
 import { presentMembership } from '../membership/presenters.js';
+import { TEXT_LIMITS } from '../platform/text.js';
 
 async function nextStep({ db }, user) {
   if (!user) return 'eligibility';
@@ -31,5 +32,6 @@ export async function accountOverview(ctx, user) {
       user?.role === 'member'
         ? presentMembership(ctx, await currentMembership(ctx, user.id))
         : null,
+    limits: TEXT_LIMITS,
   };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { fileReply } from '../platform/http/replies.js';
-import { typedText } from '../platform/text.js';
+import { TEXT_LIMITS, typedText } from '../platform/text.js';
 import { id, idParams, refusal } from '../platform/validation.js';
 import { CONTENT_KINDS } from './contentRemoval.js';
 import { ACTION_NAMES, decideReport } from './decisions.js';
@@ -11,7 +11,10 @@ const reportBody = z.object({
   targetId: id,
   reason: z.enum(REASONS),
   // Only reviewers read a note, and it may well need to quote contact details.
-  note: typedText('The note', 500, { multiline: true, mayBeEmpty: true }).default(''),
+  note: typedText('The note', TEXT_LIMITS.reportNote, {
+    multiline: true,
+    mayBeEmpty: true,
+  }).default(''),
 });
 
 const decisionBody = z

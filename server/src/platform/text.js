@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { findContactDetails } from './contactDetails.js';
 import { refusal } from './validation.js';
 
+/** In characters. The app is told these with the account, for its counters. */
+export const TEXT_LIMITS = { message: 1000, reportNote: 500, rejectionReason: 500 };
+
 const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 const CONTACT_NAMES = { phone: 'a phone number', email: 'an e-mail address', link: 'a link' };
 

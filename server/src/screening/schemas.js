@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { typedText } from '../platform/text.js';
+import { TEXT_LIMITS, typedText } from '../platform/text.js';
 import { id, refusal } from '../platform/validation.js';
 import { ID_SIDES } from './presenters.js';
 
@@ -26,5 +26,5 @@ export const approvalBody = z.object({
   socialConfirmed: confirmed('Confirm that the code is on the social profile.'),
 });
 export const rejectionBody = z.object({
-  reason: typedText('The reason', 500, { multiline: true }),
+  reason: typedText('The reason', TEXT_LIMITS.rejectionReason, { multiline: true }),
 });

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { expectHeading, press } from './controls.js';
 
 /** A couple who have both seen the Match sheet, which would otherwise cover their first screen. */
 export async function introduceCouple(sumire, options) {
@@ -6,11 +7,6 @@ export async function introduceCouple(sumire, options) {
   await Promise.all([couple.her, couple.him].map((one) => one.post(`${couple.path}/seen`)));
   return couple;
 }
-
-export const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
-export const expectHeading = (page, name) =>
-  expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
 
 /** The questions on the unanswered card in `scope`, without their tags. */
 export async function readQuestions(scope) {

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { press } from './controls.js';
 
 /** The twelve questions in order, each with an option to `tap` or an answer to `type`. */
 export const TWELVE_ANSWERS = [
@@ -15,8 +16,6 @@ export const TWELVE_ANSWERS = [
   { tap: 'Sushi' },
   { type: 'Sea kayaking' },
 ];
-
-export const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 export const expectStep = (page, number) =>
   expect(page.getByText(`Step ${number} of 16`)).toBeVisible();

@@ -3,7 +3,7 @@ import axe from 'axe-core';
 
 /** Fails if axe finds anything serious or critical on the page, once it has stopped moving. */
 export async function expectAccessible(page) {
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(axe.source);
   const findProblems = async () => {
     const { violations } = await page.evaluate(() => globalThis.axe.run());
     return violations

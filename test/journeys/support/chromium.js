@@ -18,4 +18,5 @@ export const PHONE = {
   locale: 'en-GB',
   timezoneId: 'Asia/Tokyo',
 };
+export const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
 export const LAPTOP = { viewport: { width: 1280, height: 800 } };

@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
-import { useNotices } from '@/hooks/useNotices';
 import { queryKeys } from '@/src/api/queryKeys';
+import { destinationOf } from '@/src/utils/noticeKinds';
 
-import { destinationOf } from './noticeKinds';
+import { useNotices } from './useNotices';
 
 /** Returns a function that marks a notice read and opens its screen. */
 export function useOpenNotice() {

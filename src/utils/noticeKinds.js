@@ -1,4 +1,4 @@
-import { matchPath } from '@/src/utils/matches';
+import { matchPath } from './matches';
 
 const MATCH = { under: [] };
 const QUESTIONS = { under: [], tab: 'questions' };
