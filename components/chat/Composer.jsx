@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Platform, StyleSheet, TextInput } from 'react-native';
 
 import { IconButton, Row } from '@/components/ui';
-import { inputBoxStyle } from '@/components/ui/FieldFrame';
+import { growsWithText, inputBoxStyle } from '@/components/ui/FieldFrame';
 import { radius, space, typography } from '@/constants/theme';
 import { useConnection } from '@/contexts/ConnectionContext';
 import { useSession } from '@/contexts/SessionContext';
@@ -83,8 +83,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     outlineWidth: 0,
     outlineStyle: 'solid',
-    // A phone's input grows with its text by itself.
-    ...Platform.select({ web: { fieldSizing: 'content' } }),
+    ...growsWithText,
   },
   send: { width: HEIGHT, height: HEIGHT, borderRadius: radius.field },
 });

@@ -50,7 +50,6 @@ export default function Membership() {
               </Note>
             )}
             <MembershipStatus membership={membership} />
-            <Benefits isPaid={!isFree} />
             {canBuy && (
               <QueryState query={plans}>
                 {(offers) => (
@@ -63,6 +62,7 @@ export default function Membership() {
                 )}
               </QueryState>
             )}
+            <Benefits isPaid={!isFree} />
             {isFree && !billing && (
               <Note icon="time" title="Purchases are not open yet">
                 Your daily five, matches and question cards are free to use in the meantime.

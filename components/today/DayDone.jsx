@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { EmptyState } from '@/components/ui';
 
 import NextRefresh from './NextRefresh';
@@ -17,8 +19,12 @@ export default function DayDone({ picks, refreshAt, compact, onOpen }) {
           : 'Nobody felt right, and that’s fine. Go and enjoy your day.'
       }
     >
-      <PickStrip picks={picks} onPress={onOpen} />
+      <PickStrip picks={picks} onPress={onOpen} style={styles.faces} />
       <NextRefresh refreshAt={refreshAt} />
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({
+  faces: { justifyContent: 'center' },
+});

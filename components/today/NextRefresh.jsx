@@ -18,5 +18,5 @@ export default function NextRefresh({ refreshAt }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2, minWidth: 220, paddingVertical: space.lg },
+  card: { gap: 2, paddingVertical: space.lg },
 });

@@ -9,10 +9,10 @@ import { DECISION_LOOKS } from './decisions';
 const RING = 4;
 
 /** Everyone in today's picks, with the one on top ringed and the decided ones marked. */
-export default function PickStrip({ picks, top, compact, onPress }) {
+export default function PickStrip({ picks, top, compact, style, onPress }) {
   const { colors } = useTheme();
   return (
-    <Row role="toolbar" aria-label="Today’s picks" gap={compact ? 0 : space.xs}>
+    <Row role="toolbar" aria-label="Today’s picks" gap={compact ? 0 : space.xs} style={style}>
       {picks.map((pick) => {
         const look = DECISION_LOOKS[pick.action];
         const isTop = pick === top;

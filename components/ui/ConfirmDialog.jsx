@@ -39,7 +39,12 @@ export default function ConfirmDialog({
       <KeyboardAvoidingView behavior="padding" style={styles.center}>
         <Scrim onPress={cancel} />
         <View style={[styles.dialog, { backgroundColor: colors.card }]}>
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            tabIndex={0}
+            style={styles.scroller}
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+          >
             {icon && <IconTile icon={icon} tone={danger ? 'error' : 'accent'} size={52} />}
             <Text heading variant="section">
               {title}
@@ -50,19 +55,19 @@ export default function ConfirmDialog({
               </Text>
             )}
             {children}
-            {Boolean(error) && <Note tone="error">{error}</Note>}
-            <View style={styles.actions}>
-              <Button
-                label={confirmLabel}
-                variant={danger ? 'danger' : 'primary'}
-                busy={busy}
-                disabled={disabled}
-                needsConnection={needsConnection}
-                onPress={() => onConfirm()}
-              />
-              <Button label={cancelLabel} variant="plain" disabled={busy} onPress={cancel} />
-            </View>
           </ScrollView>
+          <View style={styles.actions}>
+            {Boolean(error) && <Note tone="error">{error}</Note>}
+            <Button
+              label={confirmLabel}
+              variant={danger ? 'danger' : 'primary'}
+              busy={busy}
+              disabled={disabled}
+              needsConnection={needsConnection}
+              onPress={() => onConfirm()}
+            />
+            <Button label={cancelLabel} variant="plain" compact disabled={busy} onPress={cancel} />
+          </View>
         </View>
       </KeyboardAvoidingView>
     </Overlay>
@@ -79,5 +84,7 @@ const styles = StyleSheet.create({
     boxShadow: shadows.raised,
   },
   content: { gap: space.md, padding: space.xl, paddingBottom: space.md },
-  actions: { gap: space.xs, marginTop: space.sm },
+  // Focus lands here when the dialog opens, which needs no ring.
+  scroller: { outlineWidth: 0, outlineStyle: 'solid' },
+  actions: { gap: space.sm, paddingHorizontal: space.xl, paddingVertical: space.sm },
 });

@@ -21,7 +21,7 @@ export default function EmptyState({ icon, tone, picture, title, message, childr
           </Text>
         )}
       </View>
-      {children}
+      {children && <View style={styles.next}>{children}</View>}
     </View>
   );
 }
@@ -35,4 +35,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.xl,
   },
   words: { gap: space.sm, width: '100%', maxWidth: 320 },
+  next: { gap: space.gutter, minWidth: 220 },
 });

@@ -5,7 +5,7 @@ import { fonts, space, typography } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { countCharacters } from '@/src/utils/characters';
 
-import FieldFrame, { inputBoxStyle } from './FieldFrame';
+import FieldFrame, { growsWithText, inputBoxStyle } from './FieldFrame';
 import Text from './Text';
 
 /**
@@ -82,5 +82,10 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 132, lineHeight: typography.body.lineHeight, textAlignVertical: 'top' },
+  multiline: {
+    ...growsWithText,
+    minHeight: 132,
+    lineHeight: typography.body.lineHeight,
+    textAlignVertical: 'top',
+  },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { radius, space } from '@/constants/theme';
 
@@ -14,6 +14,9 @@ export const inputBoxStyle = (colors, { error, focused }) => ({
   borderColor: (error && colors.error) || (focused && colors.accent) || colors.outline,
   backgroundColor: colors.inset,
 });
+
+/** A phone's multiline input grows with its text by itself; a browser's must be told to. */
+export const growsWithText = Platform.select({ web: { fieldSizing: 'content' } });
 
 /** A label above any control, with its error or hint below. */
 export default function FieldFrame({ label, hint, error, counter, style, children }) {

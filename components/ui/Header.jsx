@@ -52,7 +52,11 @@ export default function Header({
             </Text>
           )}
           {Boolean(subtitle) && (
-            <Text variant="caption" color={onGradient ? 'onDarkSoft' : 'secondary'}>
+            <Text
+              variant="caption"
+              color={onGradient ? 'onDarkSoft' : 'secondary'}
+              numberOfLines={1}
+            >
               {subtitle}
             </Text>
           )}
