@@ -1,7 +1,11 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, run, runMigrations } from 'graphile-worker';
+import pg from 'pg';
 import { withoutAddresses } from './log.js';
+import { SECOND } from './time.js';
 
 const CONCURRENCY = 4;
+const RESTART_DELAY = SECOND;
 
 const queueLogger = (log) =>
   new Logger(() => (level, message) => {
@@ -23,22 +27,51 @@ export function createJobs(db) {
   return { addEach, add: (task, payload = {}, options) => addEach(task, [payload], options) };
 }
 
-/** Works the queue. Each task is called as `task(ctx, payload)`. */
-export function startWorker(ctx, { tasks, crontab }) {
-  return run({
-    connectionString: ctx.settings.databaseUrl,
-    concurrency: CONCURRENCY,
-    maxPoolSize: CONCURRENCY,
-    noHandleSignals: true,
-    logger: queueLogger(ctx.log),
-    crontab,
-    taskList: Object.fromEntries(
-      Object.entries(tasks).map(([name, task]) => [
-        name,
-        async (payload) => void (await task(ctx, payload)),
-      ]),
-    ),
-  });
+/** Works the queue until `stop`. Each task is called as `task(ctx, payload)`. */
+export async function startWorker(ctx, { tasks, crontab }) {
+  const { settings, log } = ctx;
+  const warn = (err) => log.warn({ err }, 'the job queue lost the database');
+  const pgPool = new pg.Pool({ connectionString: settings.databaseUrl, max: CONCURRENCY });
+  pgPool.on('error', warn).on('connect', (client) => client.on('error', warn));
+  const taskList = Object.fromEntries(
+    Object.entries(tasks).map(([name, task]) => [
+      name,
+      async (payload) => void (await task(ctx, payload)),
+    ]),
+  );
+  let isStopped = false;
+  let current;
+
+  async function startRunner() {
+    const runner = await run({
+      pgPool,
+      taskList,
+      crontab,
+      concurrency: CONCURRENCY,
+      noHandleSignals: true,
+      logger: queueLogger(log),
+      // Unbatched, a connection lost while a job's outcome is recorded ends the whole process.
+      // Batched, it ends only this runner, and another takes over.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    });
+    runner.events.once('pool:fatalError', () => runner.stop().catch(warn));
+    runner.events.once('stop', () => isStopped || (current = replaceRunner()));
+    return runner;
+  }
+
+  async function replaceRunner() {
+    await sleep(RESTART_DELAY);
+    return isStopped ? null : startRunner().catch(replaceRunner);
+  }
+
+  current = await startRunner();
+  return {
+    async stop() {
+      isStopped = true;
+      await (await current)?.stop();
+      await pgPool.end();
+    },
+  };
 }
 
 /**
