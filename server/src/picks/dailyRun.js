@@ -38,6 +38,11 @@ function runChunk(ctx) {
   });
 }
 
+async function runChunks(ctx) {
+  let size = CHUNK_SIZE;
+  while (size === CHUNK_SIZE && !ctx.stopping?.aborted) size = await runChunk(ctx);
+}
+
 const runsInHand = new WeakMap();
 
 /** Makes the batches of everyone whose 05:00 has passed. Any number of processes can share it. */
@@ -48,8 +53,9 @@ export async function runDailyPicks(ctx) {
   try {
     // Also when nobody is due, so that no member's first opening has to wait for the pool to load.
     await currentPool(ctx);
-    let size = CHUNK_SIZE;
-    while (size === CHUNK_SIZE && !ctx.stopping?.aborted) size = await runChunk(ctx);
+    // Two at a time, so that one is ranked while the database reads or writes the other.
+    const lanes = [runChunks(ctx), runChunks(ctx)];
+    await Promise.all(lanes).finally(() => Promise.allSettled(lanes));
   } finally {
     runsInHand.set(ctx, runsInHand.get(ctx) - 1);
   }

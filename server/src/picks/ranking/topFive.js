@@ -12,17 +12,25 @@ function keepIfAmongBest(best, id, points, place) {
   if (best.length > PICKS_PER_DAY) best.pop();
 }
 
-function scanGroup(best, { masks, shelves }, mask, sameWorkAttitude, excluded, placeInTie) {
-  let fewestShared = fewestSharedFor(lowestPoints(best), mask, sameWorkAttitude);
+function shelvesSharing(count, mask, masks) {
+  const indexes = [];
   for (let index = 0; index < masks.length; index++) {
-    // Nearly every shelf falls at this first, cheap test.
-    if (countShared(mask, masks[index]) < fewestShared) continue;
-    const points = pointsFor(mask, masks[index], sameWorkAttitude);
-    if (points < lowestPoints(best)) continue;
-    for (const candidate of shelves[index]) {
-      if (!excluded(candidate)) keepIfAmongBest(best, candidate.id, points, placeInTie(candidate));
+    if (countShared(mask, masks[index]) === count) indexes.push(index);
+  }
+  return indexes;
+}
+
+// Most hobbies in common first: the bar rises at once, and nearly every shelf stays unopened.
+function scanGroup(best, { masks, shelves }, mask, sameWorkAttitude, excluded, placeInTie) {
+  const fewestShared = () => fewestSharedFor(lowestPoints(best), mask, sameWorkAttitude);
+  for (let shared = countShared(mask, mask); shared >= fewestShared(); shared--) {
+    for (const index of shelvesSharing(shared, mask, masks)) {
+      const points = pointsFor(mask, masks[index], sameWorkAttitude);
+      for (const candidate of shelves[index]) {
+        if (excluded(candidate)) continue;
+        keepIfAmongBest(best, candidate.id, points, placeInTie(candidate));
+      }
     }
-    fewestShared = fewestSharedFor(lowestPoints(best), mask, sameWorkAttitude);
   }
 }
 
