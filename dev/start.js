@@ -53,6 +53,8 @@ async function main() {
   const host = phone ? addressOnThisNetwork() : 'localhost';
   const apiUrl = `http://${host}:${API_PORT}`;
   const appUrl = `http://localhost:${APP_PORT}`;
+  // Another origin has its own storage, so one browser can be both a member and the reviewer.
+  const consoleUrl = `http://127.0.0.1:${APP_PORT}`;
   const phoneUrl = `exp://${host}:${APP_PORT}`;
 
   await Promise.all([API_PORT, APP_PORT].map(requireFree));
@@ -65,7 +67,7 @@ async function main() {
     HOST: phone ? '0.0.0.0' : '127.0.0.1',
     PORT: String(API_PORT),
     PUBLIC_URL: apiUrl,
-    EXTRA_RETURN_URLS: [appUrl, `http://127.0.0.1:${APP_PORT}`, `${phoneUrl}/--`]
+    EXTRA_RETURN_URLS: [appUrl, consoleUrl, `${phoneUrl}/--`]
       .map((url) => `${url}/signed-in`)
       .join(),
     SECRET_KEY: 'for development only, and no secret at all',
@@ -77,7 +79,7 @@ async function main() {
 
   const clock = createClock();
   const standIns = createStandIns(clock);
-  const devRoutes = devPageRoutes({ inbox, standIns, appUrl });
+  const devRoutes = devPageRoutes({ inbox, standIns, appUrl, consoleUrl });
   const server = await startDevServer({ settings, clock, standIns, devRoutes });
   await restoreClock(server.ctx);
   await seed(server.ctx);

@@ -48,9 +48,10 @@ async function renewingMembers({ db, billing }) {
   return db.User.findAll({ where: { id: ids } });
 }
 
-export const devPageRoutes = ({ inbox, standIns, appUrl }) => [
+export const devPageRoutes = ({ inbox, standIns, appUrl, consoleUrl }) => [
   view('/dev', 'page.ejs', async (ctx) => ({
     appUrl,
+    consoleUrl,
     standIns,
     logins: LOGINS,
     now: ctx.clock.now(),

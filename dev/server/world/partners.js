@@ -38,16 +38,16 @@ const REPLIES = [
 ];
 const anyOf = (lines) => lines[randomInt(lines.length)];
 
-/** Nine seeded members in ten want each newcomer, so a first day all but surely has a match. */
+/** The seeded members want each newcomer, so the very first Want makes a match. */
 const wantNewcomers = ({ db, clock }) =>
   db.query(
     `INSERT INTO likes (from_id, to_id, created_at)
      SELECT admirer.id, newcomer.id, $2 FROM users AS admirer, users AS newcomer
-      WHERE admirer.email LIKE $1 AND admirer.email NOT LIKE $3
+      WHERE admirer.email LIKE $1
         AND newcomer.email NOT LIKE $1 AND newcomer.role = 'member'
         AND newcomer.status IN ('pending', 'approved')
         AND NOT EXISTS (SELECT FROM likes WHERE to_id = newcomer.id)`,
-    [SEEDED, clock.now(), `%0@${SEEDED_DOMAIN}`],
+    [SEEDED, clock.now()],
   );
 
 async function answerAndAskBack(ctx, userId, match) {
