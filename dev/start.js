@@ -42,6 +42,8 @@ const startExpo = ({ phone, host, apiUrl }) =>
       env: {
         ...process.env,
         ...EXPO_ENV,
+        // Or on some systems "localhost" means IPv6 alone, and 127.0.0.1 is not served.
+        NODE_OPTIONS: '--dns-result-order=ipv4first',
         SUMIRE_API_URL: apiUrl,
         REACT_NATIVE_PACKAGER_HOSTNAME: host,
       },

@@ -1,9 +1,7 @@
 export { default as Avatar } from './Avatar';
-export { default as BackButton } from './BackButton';
 export { default as Badge } from './Badge';
 export { default as Button } from './Button';
 export { default as Card } from './Card';
-export { default as Chip } from './Chip';
 export { default as ChoiceGroup } from './ChoiceGroup';
 export { default as ChoiceRow } from './ChoiceRow';
 export { default as Column } from './Column';

@@ -5,7 +5,7 @@ import { SetupError } from '../../server/src/platform/errors.js';
 
 const NO_SUCH_DATABASE = '3D000';
 
-export function devDatabaseUrl() {
+function devDatabaseUrl() {
   const url = new URL(process.env.DATABASE_URL ?? 'postgres://localhost/sumire_dev');
   url.username ||= process.env.PGUSER ?? os.userInfo().username;
   url.port ||= process.env.PGPORT ?? '5432';

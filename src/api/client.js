@@ -16,7 +16,7 @@ const UNREACHABLE = {
 const UNEXPECTED = { code: 'unexpected', message: 'Something went wrong. Please try again.' };
 
 /** Every failed call rejects with one of these. Its message is fit to show. */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor({ message, ...details }, status) {
     super(message);
     Object.assign(this, details, { name: 'ApiError', status });

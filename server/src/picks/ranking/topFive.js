@@ -1,6 +1,6 @@
 import { countShared, fewestSharedFor, pointsFor, toScore } from './score.js';
 
-export const PICKS_PER_DAY = 5;
+const PICKS_PER_DAY = 5;
 
 const lowestPoints = (best) => (best.length < PICKS_PER_DAY ? 0 : best.at(-1).points);
 
