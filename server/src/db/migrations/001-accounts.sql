@@ -33,6 +33,7 @@ CREATE TABLE sessions (
 );
 CREATE INDEX sessions_by_user ON sessions (user_id);
 CREATE INDEX sessions_by_expiry ON sessions (expires_at);
+CREATE INDEX sessions_by_ticket ON sessions (ticket_email) WHERE ticket_email IS NOT NULL;
 CREATE INDEX sessions_by_push_token ON sessions (push_token) WHERE push_token IS NOT NULL;
 
 CREATE TABLE sign_in_attempts (
