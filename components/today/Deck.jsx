@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen, Text } from '@/components/ui';
@@ -20,6 +21,8 @@ export default function Deck({ picks, refreshAt, eyebrow, compact, onOpen }) {
   const { isOffline } = useConnection();
   const { top, next, show, isSettled } = useDeck(picks);
   const decidePick = useDecidePick();
+  // The top card is drawn alone at first, and does not wait for the four that it hides.
+  const isDealt = useDeferredValue(true, false);
   const isShort = picks.length < FULL_DAY;
 
   function decide(pick, action) {
@@ -55,7 +58,7 @@ export default function Deck({ picks, refreshAt, eyebrow, compact, onOpen }) {
         </Text>
       )}
       <View style={styles.cards}>
-        {picks.map((pick) => (
+        {(isDealt ? picks : [top]).map((pick) => (
           <SwipeCard
             key={pick.id}
             action={pick.action}
