@@ -24,6 +24,7 @@ test('a new address gets a sign-up ticket and no user', async () => {
     step: 'eligibility',
     user: null,
     membership: null,
+    limits: { message: 1000, reportNote: 500, rejectionReason: 500 },
   });
   assert.equal(await sumire.db.User.count({ where: { email } }), 0);
 });
