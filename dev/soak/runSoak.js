@@ -3,8 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { openContext } from '../../server/src/openContext.js';
 import { readSettings } from '../../server/src/platform/settings.js';
 import { MINUTE, SECOND } from '../../server/src/platform/time.js';
-import { eventually } from '../../test/support/eventually.js';
 import { createFactories } from '../../test/support/factories.js';
+import { waitUntil } from '../../test/support/polling.js';
 import { inventMembers } from '../population/inventMembers.js';
 import { startInbox } from '../server/inbox.js';
 import { forkServer } from '../server/process/forkServer.js';
@@ -122,7 +122,7 @@ export async function runSoak(scratch, { members: count, seconds, seed, say = ()
     await startServer(0);
     const findings = () =>
       audit({ db: ctx.db, ledger, booking, mails: inboxes.flatMap(({ mails }) => mails) });
-    await eventually(async () => assert.deepEqual(await findings(), []), MINUTE).catch(async () =>
+    await waitUntil(async () => assert.deepEqual(await findings(), []), MINUTE).catch(async () =>
       ledger.faults.push(...(await findings())),
     );
     return ledger;

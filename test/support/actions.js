@@ -28,7 +28,7 @@ export async function proposeDate({ clock }, proposer, matchPath, plan) {
 export async function agreeOnDate(sumire, { her, him, path }) {
   const proposal = await proposeDate(sumire, him, path);
   await her.post(`${proposal.path}/accept`);
-  await sumire.jobsDone();
+  await sumire.waitForJobs();
   return proposal;
 }
 

@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { ROOT } from '../../dev/exportApp.js';
 import { createClient } from './client.js';
-import { eventually } from './eventually.js';
+import { waitUntil } from './polling.js';
 
 /** Runs a command as an operator would, with only the given settings. */
 export function runAsOperator([command, ...args], env, cwd = ROOT) {
@@ -16,7 +16,7 @@ export function runAsOperator([command, ...args], env, cwd = ROOT) {
     ended,
     output: () => output,
     healthy: () =>
-      eventually(() => createClient(env.PUBLIC_URL).get('/health'), 60_000).catch((cause) => {
+      waitUntil(() => createClient(env.PUBLIC_URL).get('/health'), 60_000).catch((cause) => {
         throw new Error(`The server did not start:\n${output}`, { cause });
       }),
     terminate() {

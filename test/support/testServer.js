@@ -3,8 +3,8 @@ import { createClock } from '../../dev/server/standIns/clock.js';
 import { createStandIns, moveClock, startDevServer } from '../../dev/server/startDevServer.js';
 import { readSettings } from '../../server/src/platform/settings.js';
 import { createClient } from './client.js';
-import { jobsDone } from './eventually.js';
 import { createFactories } from './factories.js';
+import { waitForJobs } from './polling.js';
 import { signInByMail } from './signIn.js';
 
 /** Monday 1 February 2027, noon in Tokyo. */
@@ -26,7 +26,7 @@ export async function startTestServer({ env, start = START, running = false, sta
   async function addServer() {
     const server = await launch(readSettings(await scratch.environment(env)));
     servers.push(server);
-    await jobsDone(server.ctx);
+    await waitForJobs(server.ctx);
     return { ctx: server.ctx, url: server.ctx.settings.publicUrl };
   }
 
@@ -41,7 +41,7 @@ export async function startTestServer({ env, start = START, running = false, sta
     stranger,
     inbox: scratch.inbox,
     addServer,
-    jobsDone: () => jobsDone(servers[0].ctx),
+    waitForJobs: () => waitForJobs(servers[0].ctx),
     get ctx() {
       return servers[0].ctx;
     },

@@ -4,8 +4,8 @@ import { openContext } from '../../../server/src/openContext.js';
 import { readSettings } from '../../../server/src/platform/settings.js';
 import { SECOND } from '../../../server/src/platform/time.js';
 import { proposeDate } from '../../../test/support/actions.js';
-import { eventually } from '../../../test/support/eventually.js';
 import { createFactories } from '../../../test/support/factories.js';
+import { waitUntil } from '../../../test/support/polling.js';
 import { forkServer } from '../../server/process/forkServer.js';
 import { createScratch } from '../../server/scratch.js';
 import { createBooking } from '../../server/standIns/booking.js';
@@ -39,12 +39,12 @@ test('a server killed during a booking confirms it after a restart, with one tab
   });
   const proposal = await proposeDate({ clock }, him, path);
   await her.post(`${proposal.path}/accept`);
-  await eventually(() => assert.ok(booking.wasAsked(proposal.id)));
+  await waitUntil(() => assert.ok(booking.wasAsked(proposal.id)));
   await server.kill();
   clock.advance(40 * SECOND);
   assert.match((await findings()).join(), /1 stuck bookings.*1 tables never released/);
 
   server = await forkServer(env, { clock, booking });
-  await eventually(async () => assert.equal((await her.get(path)).proposal.state, 'confirmed'));
+  await waitUntil(async () => assert.equal((await her.get(path)).proposal.state, 'confirmed'));
   assert.deepEqual([...booking.tables.values()], [proposal.id]);
 });

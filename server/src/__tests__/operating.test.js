@@ -7,8 +7,8 @@ import { ROOT } from '../../../dev/exportApp.js';
 import { freePort } from '../../../dev/server/ports.js';
 import { createScratch } from '../../../dev/server/scratch.js';
 import { createClient, refused } from '../../../test/support/client.js';
-import { eventually } from '../../../test/support/eventually.js';
 import { createFactories, newEmail } from '../../../test/support/factories.js';
+import { waitUntil } from '../../../test/support/polling.js';
 import { runAsOperator } from '../../../test/support/productionProcess.js';
 import { signInByMail } from '../../../test/support/signIn.js';
 import { openContext } from '../openContext.js';
@@ -49,14 +49,14 @@ test('SIGTERM finishes the request in hand, then exits cleanly', async (t) => {
   await transaction(async () => {
     await query('SELECT 1 FROM users WHERE id = $1 FOR UPDATE', [member.id]);
     reply = member.put('/profile/bio', { bio: 'Saved while stopping.' });
-    await eventually(async () => {
+    await waitUntil(async () => {
       const waiting = await query(
         'SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))',
       );
       assert.equal(waiting.length, 1);
     });
     server.terminate();
-    await eventually(() => assert.match(server.output(), /finishing work in hand/));
+    await waitUntil(() => assert.match(server.output(), /finishing work in hand/));
   });
   assert.equal((await reply).profile.bio, 'Saved while stopping.');
   assert.equal((await server.ended).exitCode, 0);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { answerCard, proposeDate, sendCard } from '../../../../test/support/actions.js';
-import { eventually } from '../../../../test/support/eventually.js';
+import { waitUntil } from '../../../../test/support/polling.js';
 import { startTestServer } from '../../../../test/support/testServer.js';
 import { LOGINS } from '../logins.js';
 import { playRound } from '../partners.js';
@@ -54,5 +54,5 @@ test('a paid member alone gets a reply in chat and a table', async () => {
 
   await proposeDate(sumire, him, path);
   await playRound(sumire.ctx);
-  await eventually(async () => assert.equal((await him.get(path)).proposal.state, 'confirmed'));
+  await waitUntil(async () => assert.equal((await him.get(path)).proposal.state, 'confirmed'));
 });

@@ -7,7 +7,7 @@ import {
   report,
   times,
 } from '../../../../test/support/actions.js';
-import { eventually } from '../../../../test/support/eventually.js';
+import { waitUntil } from '../../../../test/support/polling.js';
 import { startTestServer } from '../../../../test/support/testServer.js';
 import { MINUTE, SECOND } from '../../platform/time.js';
 
@@ -27,10 +27,10 @@ const tablesFor = ({ id }) =>
 
 /** Waits until the service's answer is recorded and whatever it set off is done. */
 async function answered({ id }) {
-  await eventually(async () =>
+  await waitUntil(async () =>
     assert.equal((await sumire.db.DateProposal.findByPk(id)).askAgainAt, null),
   );
-  await sumire.jobsDone();
+  await sumire.waitForJobs();
 }
 
 async function assertBothTold({ her, him }, kind) {
@@ -101,7 +101,7 @@ for (const [ending, end] of Object.entries({
     assert.equal(tablesFor(date.proposal), 1);
 
     await end(date);
-    await sumire.jobsDone();
+    await sumire.waitForJobs();
     assert.equal(tablesFor(date.proposal), 0);
     const aboutTheDate = (await noticeKinds(date.him)).filter((kind) => kind !== 'match_created');
     assert.deepEqual(aboutTheDate, ['date_cancelled']);
@@ -113,7 +113,7 @@ test('a double accept asks for one table', async (t) => {
   const { her, him, path } = await sumire.couple({ him: { paid: true } });
   const proposal = await proposeDate(sumire, him, path);
   await Promise.all(times(5, () => her.post(`${proposal.path}/accept`)));
-  await sumire.jobsDone();
+  await sumire.waitForJobs();
   assert.equal(asked.mock.calls.filter((call) => call.arguments[0] === proposal.id).length, 1);
 });
 

@@ -54,7 +54,7 @@ test('thirty days later nothing personal is left in any table or file', async ()
     birthDate: '1988-08-18',
     answers: { wish: 'Glassblowing' },
   });
-  await sumire.jobsDone();
+  await sumire.waitForJobs();
   const him = await sumire.member({ gender: 'man' });
   const path = `/matches/${await sumire.match(her, him)}`;
   await answerCard(her, path, await sendCard(him, path), ['Yanaka', 'Two', 'Three']);
@@ -63,7 +63,7 @@ test('thirty days later nothing personal is left in any table or file', async ()
   const personal = [her.email, 'Kasumi', '1988-08-18', 'Glassblowing', 'Yanaka', 'social.example'];
   async function leftAfter(duration) {
     await sumire.moveClock(duration);
-    await sumire.jobsDone();
+    await sumire.waitForJobs();
     const stored = await everythingStored();
     const files = fs.readdirSync(sumire.ctx.settings.storageDir, { recursive: true });
     return {
@@ -80,7 +80,7 @@ test('reports and blocks outlast erasure, and apply when the address returns', a
   const filed = await report(sumire, her, him);
   await him.post('/me/leave');
   await sumire.moveClock(30 * DAY);
-  await sumire.jobsDone();
+  await sumire.waitForJobs();
 
   const reviewer = await sumire.reviewer();
   const { evidence } = await reviewer.get(filed.path);

@@ -7,13 +7,13 @@ const sumire = await startTestServer();
 after(sumire.stop);
 
 async function pushedTo(token) {
-  await sumire.jobsDone();
+  await sumire.waitForJobs();
   return sumire.notifier.collect(token).map(({ kind }) => kind);
 }
 
 test('a notice arrives by socket and push, and waits until it is read', async () => {
   const { her, him, path } = await sumire.couple();
-  await sumire.jobsDone();
+  await sumire.waitForJobs();
   await him.put('/me/push-token', { token: 'his-phone' });
   const socket = await him.connect();
   await sendCard(her, path);
@@ -63,6 +63,6 @@ test('a hanging or failing notifier neither delays nor undoes the action', async
   const { her, him, path } = await sumire.couple();
   assert.equal((await sendCard(her, path)).state, 'sent');
   fail();
-  await sumire.jobsDone();
+  await sumire.waitForJobs();
   assert.equal((await him.get(path)).cardTurn, 'answer');
 });

@@ -112,7 +112,7 @@ test('a server that was down at 05:00 makes the day’s batch when it starts, an
   await shownTo(her);
   const him = await man();
   await server.restart(() => server.clock.advance(3 * DAY));
-  await server.jobsDone();
+  await server.waitForJobs();
 
   assert.equal(await countBatches(her), 2);
   assert.deepEqual(await shownTo(her), [him.id]);

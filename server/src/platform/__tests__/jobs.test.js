@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { EventEmitter, once } from 'node:events';
 import { after, test } from 'node:test';
 import { createScratch } from '../../../../dev/server/scratch.js';
-import { eventually } from '../../../../test/support/eventually.js';
+import { waitUntil } from '../../../../test/support/polling.js';
 import { openContext } from '../../openContext.js';
 import { startWorker } from '../jobs.js';
 import { readSettings } from '../settings.js';
@@ -13,7 +13,7 @@ after(() => ctx.close().then(scratch.remove));
 
 /** Cuts the connections that wait for this one, until one was doing more than look for a job. */
 const cutWhoeverRecords = () =>
-  eventually(async () => {
+  waitUntil(async () => {
     await ctx.db.query('SELECT pg_stat_clear_snapshot()');
     const cut = await ctx.db.query(
       `SELECT pg_terminate_backend(pid), query FROM pg_stat_activity

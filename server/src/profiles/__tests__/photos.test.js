@@ -78,7 +78,7 @@ test('a profile keeps one to four photos, in the chosen order', async () => {
   for (const id of ids.slice(1)) await member.delete(`/profile/photos/${id}`);
   await refused(member.delete(`/profile/photos/${ids[0]}`), 409, 'last_photo');
   await refused(member.get(photos[1].url), 404, 'not_found');
-  await sumire.jobsDone();
+  await sumire.waitForJobs();
   const stored = ids.map((id) => fs.existsSync(sumire.ctx.files.locate(photoFile(member.id, id))));
   assert.deepEqual(stored, [true, false, false, false]);
 });

@@ -102,7 +102,7 @@ test('a handed-in screening service approves, rejects or leaves it to a reviewer
   for (const mode of ['approve', 'reject', 'reviewer']) {
     sumire.screening.mode = mode;
     const applicant = await sumire.applicant();
-    await sumire.jobsDone();
+    await sumire.waitForJobs();
     states.push((await applicant.get('/verification')).state);
   }
   assert.deepEqual(states, ['approved', 'rejected', 'pending']);
@@ -119,7 +119,7 @@ test('ID images go 30 days after the decision, or after an upload never submitte
 
   async function filesAfter(duration) {
     await sumire.moveClock(duration);
-    await sumire.jobsDone();
+    await sumire.waitForJobs();
     return [abandoned, decided, waiting].map(
       ({ id }) => fs.readdirSync(sumire.ctx.files.locate(idImageFolder(id))).length,
     );
