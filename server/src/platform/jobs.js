@@ -1,11 +1,9 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, run, runMigrations } from 'graphile-worker';
 import pg from 'pg';
 import { withoutAddresses } from './log.js';
-import { SECOND } from './time.js';
+import { superviseRunner } from './superviseRunner.js';
 
 const CONCURRENCY = 4;
-const RESTART_DELAY = SECOND;
 
 const queueLogger = (log) =>
   new Logger(() => (level, message) => {
@@ -39,36 +37,23 @@ export async function startWorker(ctx, { tasks, crontab }) {
       async (payload) => void (await task(ctx, payload)),
     ]),
   );
-  let isStopped = false;
-  let current;
-
-  async function startRunner() {
-    const runner = await run({
+  const startRunner = () =>
+    run({
       pgPool,
       taskList,
       crontab,
       concurrency: CONCURRENCY,
       noHandleSignals: true,
       logger: queueLogger(log),
-      // Unbatched, a connection lost while a job's outcome is recorded ends the whole process.
-      // Batched, it ends only this runner, and another takes over.
+      // Without batching, a disconnect while a job's outcome is written is an unhandled rejection.
+      // With batching, it is a `pool:fatalError` event.
       preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
-    runner.events.once('pool:fatalError', () => runner.stop().catch(warn));
-    runner.events.once('stop', () => isStopped || (current = replaceRunner()));
-    return runner;
-  }
 
-  async function replaceRunner() {
-    await sleep(RESTART_DELAY);
-    return isStopped ? null : startRunner().catch(replaceRunner);
-  }
-
-  current = await startRunner();
+  const supervisor = await superviseRunner(startRunner, log);
   return {
     async stop() {
-      isStopped = true;
-      await (await current)?.stop();
+      await supervisor.stop();
       await pgPool.end();
     },
   };
