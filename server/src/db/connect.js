@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { QueryTypes, Sequelize } from 'sequelize';
 import { SetupError } from '../platform/errors.js';
 import { defineModels } from './models/index.js';
@@ -5,8 +6,20 @@ import { transactionScope } from './transactionScope.js';
 
 Sequelize.useCLS(transactionScope);
 
+/**
+ * Sequelize adds its `error` listener a tick after a client connects, and an error in between would
+ * be an uncaught exception. Ignoring it is safe: the client's first query then fails.
+ */
+class ErrorHandlingClient extends pg.Client {
+  constructor(config) {
+    super(config);
+    this.on('error', () => {});
+  }
+}
+
 export async function connect({ databaseUrl, databasePoolSize }) {
   const sequelize = new Sequelize(databaseUrl, {
+    dialectModule: { ...pg, Client: ErrorHandlingClient },
     logging: false,
     pool: { max: databasePoolSize },
     // Times come from the handed-in clock, never from Sequelize or PostgreSQL.
