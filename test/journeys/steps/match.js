@@ -27,8 +27,8 @@ export async function sendCard(page) {
   return questions;
 }
 
-/** Ends back on the match. */
-export async function answerCard(page, answers) {
+/** Ends on the "Answers sent" screen. */
+export async function submitAnswers(page, answers) {
   await press(page, 'Answer their card');
   for (const [index, answer] of answers.entries()) {
     await expect(page.getByText(`Question ${index + 1} of 3`)).toBeVisible();
@@ -36,6 +36,11 @@ export async function answerCard(page, answers) {
     await press(page, /^(Next|Send answers)$/);
   }
   await expectHeading(page, 'Answers sent');
+}
+
+/** Ends back on the match. */
+export async function answerCard(page, answers) {
+  await submitAnswers(page, answers);
   await press(page, 'Back to the match');
 }
 
