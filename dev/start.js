@@ -10,7 +10,7 @@ import { EXPO_CLI, EXPO_ENV, LOCAL_DIR } from './exportApp.js';
 import { ensureDevDatabase } from './server/databases.js';
 import { startInbox } from './server/inbox.js';
 import { devPageRoutes } from './server/page/routes.js';
-import { freePort } from './server/ports.js';
+import { assertPortIsFree } from './server/ports.js';
 import { createClock } from './server/standIns/clock.js';
 import { createStandIns, startDevServer } from './server/startDevServer.js';
 import { playPartners } from './server/world/partners.js';
@@ -29,7 +29,7 @@ function addressOnThisNetwork() {
 }
 
 const requireFree = (port) =>
-  freePort(port).catch(() => {
+  assertPortIsFree(port).catch(() => {
     throw new SetupError(`Port ${port} is taken. Stop what is using it, then try again.`);
   });
 

@@ -3,7 +3,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
 /** A real SMTP server on loopback that keeps what it receives, newest last. */
-export async function startInbox({ port = 0, onMail } = {}) {
+export async function startInbox({ port = 0, onMail }) {
   const mails = [];
   const taken = new WeakSet();
   const arrivals = new EventEmitter().setMaxListeners(0);

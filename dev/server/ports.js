@@ -1,11 +1,35 @@
 import { once } from 'node:events';
 import net from 'node:net';
 
-/** Returns the port if it is free, or any free port for 0. Rejects if it is taken. */
-export async function freePort(port = 0, host = '127.0.0.1') {
-  const probe = net.createServer();
-  await once(probe.listen(port, host), 'listening');
-  const found = probe.address().port;
-  await once(probe.close(), 'close');
-  return found;
+// Below the ephemeral range, from which the OS may assign any unbound port to another socket.
+const FIRST_PORT = 20_000;
+const LAST_PORT = 25_000;
+
+async function bindPort(port) {
+  const listener = net.createServer();
+  await once(listener.listen(port, '127.0.0.1'), 'listening');
+  return listener.unref();
+}
+
+/** Rejects if `port` cannot be bound on loopback. */
+export async function assertPortIsFree(port) {
+  const listener = await bindPort(port);
+  await once(listener.close(), 'close');
+}
+
+/**
+ * Returns a free port that stays available across server restarts. This process keeps `port + 1`
+ * bound until it exits, as a lock against other callers in any process.
+ */
+export async function reservePort() {
+  for (let port = FIRST_PORT; port < LAST_PORT; port += 2) {
+    try {
+      await bindPort(port + 1);
+      await assertPortIsFree(port);
+      return port;
+    } catch (error) {
+      if (error.code !== 'EADDRINUSE') throw error;
+    }
+  }
+  throw new Error(`No free port between ${FIRST_PORT} and ${LAST_PORT}.`);
 }

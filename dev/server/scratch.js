@@ -4,12 +4,12 @@ import os from 'node:os';
 import path from 'node:path';
 import { createScratchDatabase } from './databases.js';
 import { startInbox } from './inbox.js';
-import { freePort } from './ports.js';
+import { reservePort } from './ports.js';
 
 /** A throw-away database, storage folder and inbox for servers under test or measurement. */
 export async function createScratch() {
   const database = await createScratchDatabase();
-  const inbox = await startInbox();
+  const inbox = await startInbox({ port: await reservePort() });
   const storageDir = await fs.mkdtemp(path.join(os.tmpdir(), 'sumire-'));
   const secretKey = randomBytes(32).toString('hex');
 
@@ -19,7 +19,7 @@ export async function createScratch() {
 
     /** The environment for one more server here, on a port of its own. */
     async environment(overrides = {}) {
-      const port = overrides.PORT ?? String(await freePort());
+      const port = overrides.PORT ?? String(await reservePort());
       return {
         DATABASE_URL: database.url,
         PORT: port,

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { after, test } from 'node:test';
 import { parseEnv } from 'node:util';
 import { ROOT } from '../../../dev/exportApp.js';
-import { freePort } from '../../../dev/server/ports.js';
+import { reservePort } from '../../../dev/server/ports.js';
 import { createScratch } from '../../../dev/server/scratch.js';
 import { createClient, refused } from '../../../test/support/client.js';
 import { createFactories, newEmail } from '../../../test/support/factories.js';
@@ -98,13 +98,16 @@ test('an operator makes and removes a reviewer, and grants a paid period', async
 test('a missing or bad setting stops the server with its name and no secret', async () => {
   const example = parseEnv(await fs.readFile(path.join(ROOT, '.env.example'), 'utf8'));
   const good = await scratch.environment();
-  const nobodyHome = `postgres://sumire:hunter2@127.0.0.1:${await freePort()}/sumire`;
+  const unreachableUrl = `postgres://sumire:hunter2@127.0.0.1:${await reservePort()}/sumire`;
 
   for (const [env, message] of [
     [{}, /^DATABASE_URL is not set.\nPUBLIC_URL is not set.\nSECRET_KEY is not set.\n/],
     [example, /^SECRET_KEY is not set.\n$/],
     [{ ...good, PORT: 'eighty', SECRET_KEY: 'hunter2' }, /^SECRET_KEY must .*\nPORT must .*\n$/],
-    [{ ...good, DATABASE_URL: nobodyHome }, /^PostgreSQL cannot be reached at DATABASE_URL.*\n$/],
+    [
+      { ...good, DATABASE_URL: unreachableUrl },
+      /^PostgreSQL cannot be reached at DATABASE_URL.*\n$/,
+    ],
     [{ ...good, WEB_DIR: good.STORAGE_DIR }, /^WEB_DIR holds no index.html/],
     [{ ...good, PORT: String(scratch.inbox.port) }, /PORT \d+: the port is taken.\n$/],
     [{ ...good, RESTAURANTS_FILE: 'package.json' }, /^The restaurant table .*package.json/],
